@@ -1,0 +1,3 @@
+export * from './preferences';
+export * from './refusal';
+export * from './sign-in';

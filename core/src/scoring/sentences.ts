@@ -1,0 +1,37 @@
+import type { Score } from './score';
+
+/** A fraction as a whole percentage: 0.684 is "68%". */
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** A count with its noun: "1 worry", "3 worries". */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
+/** "You expected about 7 of these 10 to happen. 1 did." */
+export function headlineSentence(score: Score): string {
+  if (score.resolved === 1) {
+    return `You gave this worry ${formatPercent(score.expected)}. ${onlyOutcomeSentence(score)}`;
+  }
+
+  const expected = Math.round(score.expected);
+  const howMany = expected === 0 ? 'almost none' : `about ${expected}`;
+
+  return `You expected ${howMany} of these ${score.resolved} to happen. ${actualSentence(score)}`;
+}
+
+/** "1 did.", "None did." or "1 did, and 2 partly did." */
+export function actualSentence({ happened, partial }: Score): string {
+  if (partial === 0) return happened === 0 ? 'None did.' : `${happened} did.`;
+  if (happened === 0) return `${partial} partly did.`;
+
+  return `${happened} did, and ${partial} partly did.`;
+}
+
+function onlyOutcomeSentence({ happened, partial }: Score): string {
+  if (happened === 1) return 'It happened.';
+
+  return partial === 1 ? 'It partly happened.' : "It didn't happen.";
+}
