@@ -1,0 +1,1 @@
+export { detectCrisis } from './detect-crisis';
