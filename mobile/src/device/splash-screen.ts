@@ -1,0 +1,12 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+export interface SplashScreen {
+  hide(): void;
+}
+
+/** Keeps the splash screen up until `hide`. Call it before the first render. */
+export function holdSplashScreen(): SplashScreen {
+  void preventAutoHideAsync();
+
+  return { hide };
+}

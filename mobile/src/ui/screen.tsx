@@ -1,0 +1,69 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Footer, useBottomInset } from './footer';
+import { GUTTER, space, themedStyles } from './theme';
+
+interface FrameProps {
+  /** The stack header's title. A tab's title is set with the tabs. */
+  title?: string;
+  children: ReactNode;
+}
+
+/** A bare screen, for one that does its own scrolling. */
+export function ScreenFrame({ title, children }: FrameProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.frame}>
+      {title !== undefined && <Stack.Screen options={{ title }} />}
+      {children}
+    </View>
+  );
+}
+
+interface Props extends FrameProps {
+  /** The main action. */
+  footer?: ReactNode;
+}
+
+/** A scrolling screen that keeps the focused field clear of the keyboard and the footer. */
+export function Screen({ title, footer, children }: Props): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <ScreenFrame title={title}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xxl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: space.xl + bottomInset },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </Footer>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.md,
+    paddingBottom: space.xl,
+  },
+}));
