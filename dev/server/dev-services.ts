@@ -1,0 +1,43 @@
+import { createSessionSigner } from '@predictions/server/src/accounts/session-signer';
+import { openDatabase } from '@predictions/server/src/database/database';
+import { type Limits, PRODUCTION_LIMITS } from '@predictions/server/src/limits';
+import { noMonitor } from '@predictions/server/src/monitoring/monitor';
+import type { Services } from '@predictions/server/src/services';
+import type { Logger } from 'pino';
+
+import { createRecordingAppleTokens, type RecordingAppleTokens } from './stand-ins/apple-tokens';
+import { createMovableClock, type MovableClock } from './stand-ins/clock';
+import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
+import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
+
+export const DEV_SESSION_SECRET = 'the dev server signs anyone in, so this guards nothing';
+
+/** Tests and benchmarks send all their users' requests from one address, as fast as they can. */
+export const DEV_LIMITS: Limits = {
+  ...PRODUCTION_LIMITS,
+  requestsPerMinutePerAddress: 10_000_000,
+  requestsPerMinutePerAccount: 10_000_000,
+  signInsPerMinutePerAddress: 10_000_000,
+};
+
+export interface DevServices extends Services {
+  clock: MovableClock;
+  appleTokens: RecordingAppleTokens;
+  deletionList: MemoryDeletionList;
+}
+
+/** The real database, and a stand-in for everything that would need an account or a key. */
+export async function createDevServices(databaseUrl: string, log: Logger): Promise<DevServices> {
+  return {
+    database: openDatabase(databaseUrl, log),
+    clock: createMovableClock(),
+    log,
+    monitor: noMonitor,
+    limits: DEV_LIMITS,
+    trustedProxies: [],
+    sessionSigner: await createSessionSigner(DEV_SESSION_SECRET),
+    identityVerifier: trustingIdentityVerifier,
+    appleTokens: createRecordingAppleTokens(),
+    deletionList: createMemoryDeletionList(),
+  };
+}

@@ -1,0 +1,43 @@
+import { migrate } from '@predictions/server/src/database/migrate';
+import { readEnvironmentOrExit } from '@predictions/server/src/environment/read-environment';
+import { portVariable } from '@predictions/server/src/environment/variables';
+import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
+import { z } from 'zod';
+
+import { buildDevServer } from './build-dev-server';
+import { createDevServices } from './dev-services';
+import { adviceFor, createDatabaseIfMissing, developmentDatabaseUrl } from './local-postgres';
+
+const environment = readEnvironmentOrExit(
+  z.object({
+    // This server signs anyone in, so it stays off the network unless it is told otherwise.
+    HOST: z.string().default('127.0.0.1'),
+    PORT: portVariable.default(3000),
+  }),
+);
+
+const databaseUrl = developmentDatabaseUrl();
+try {
+  await createDatabaseIfMissing(databaseUrl);
+} catch (error) {
+  console.error(adviceFor(error));
+  process.exit(1);
+}
+
+// Unlike the production log, this one shows only trouble, and shows errors whole.
+const log = pino({ level: 'warn', base: null, timestamp: false }, process.stderr);
+const services = await createDevServices(databaseUrl, log);
+
+await migrate(services.database);
+const app = await buildDevServer(services);
+
+closeWithGrace({ logger: false }, async ({ err }) => {
+  if (err) console.error(err);
+
+  await app.close();
+  await services.database.destroy();
+});
+
+const address = await app.listen({ host: environment.HOST, port: environment.PORT });
+console.log(`Dev server listening at ${address}`);

@@ -1,0 +1,19 @@
+import type { ClaimKeyRequest } from '@predictions/core';
+
+import type { Database } from '../database/database';
+import { lockUser } from './lock-user';
+
+/** Compare-and-set. Returns the account's key id afterwards, whoever won. */
+export function claimKey(
+  database: Database,
+  userId: string,
+  { keyId, replaces }: ClaimKeyRequest,
+): Promise<string | null> {
+  return database.transaction().execute(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (user.keyId !== replaces) return user.keyId;
+
+    await transaction.updateTable('users').set({ keyId }).where('id', '=', userId).execute();
+    return keyId;
+  });
+}

@@ -1,0 +1,36 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { App } from '../http/app';
+import { limitRate } from '../http/limit-rate';
+import { unauthorized } from '../http/refusal';
+import type { Services } from '../services';
+import type { Session } from './session-signer';
+import { isSessionLive } from './sessions';
+
+/** Makes every route in this scope refuse a caller who has no live session. */
+export function requireSession(scope: App, { sessionSigner, database, limits }: Services): void {
+  scope.decorateRequest('session', null);
+
+  const limitAccount = limitRate(scope, {
+    perMinute: limits.requestsPerMinutePerAccount,
+    keyGenerator: (request) => sessionOf(request).userId,
+  });
+
+  scope.addHook('onRequest', async (request, reply) => {
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token ? await sessionSigner.verify(token) : null;
+    if (!session || !(await isSessionLive(database, session))) throw unauthorized();
+
+    request.setDecorator('session', session);
+    await limitAccount(request, reply);
+  });
+
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ sessionToken: [] }] };
+  });
+}
+
+/** Who is calling. Throws on a route that `requireSession` does not guard. */
+export function sessionOf(request: Pick<FastifyRequest, 'getDecorator'>): Session {
+  return request.getDecorator<Session>('session');
+}

@@ -1,0 +1,27 @@
+import { requireSession } from './accounts/require-session';
+import { accountRoutes, signInRoutes } from './accounts/routes';
+import { addScope, type App } from './http/app';
+import { createApp } from './http/create-app';
+import { healthRoutes } from './http/health-routes';
+import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
+
+/** The whole API, not yet listening. Whoever made the services closes them. */
+export async function buildServer(services: Services): Promise<App> {
+  const app = await createApp(services);
+  await addAreas(app, services);
+
+  return app;
+}
+
+export async function addAreas(app: App, services: Services): Promise<void> {
+  healthRoutes(app, services);
+  signInRoutes(app, services);
+
+  await addScope(app, (signedIn) => {
+    requireSession(signedIn, services);
+
+    accountRoutes(signedIn, services);
+    syncRoutes(signedIn, services);
+  });
+}

@@ -1,0 +1,4 @@
+import type { AccountTables } from '../accounts/tables';
+import type { SyncTables } from '../sync/tables';
+
+export type Tables = AccountTables & SyncTables;

@@ -1,0 +1,30 @@
+import { DAY, MINUTE } from '@predictions/core';
+
+/** For any route that states no limit of its own. */
+export const MAX_BODY_BYTES = 256 * 1024;
+
+/** Each process counts request rates for itself. */
+export interface Limits {
+  requestsPerMinutePerAddress: number;
+  requestsPerMinutePerAccount: number;
+  signInsPerMinutePerAddress: number;
+  /** Tombstones count, since they are kept as long as the account. */
+  recordsPerAccount: number;
+  sealedBytesPerAccount: number;
+  /** In milliseconds. */
+  sessionTokenLifetime: number;
+  /** In milliseconds, counted from the session's last refresh. */
+  refreshTokenLifetime: number;
+}
+
+export const PRODUCTION_LIMITS: Limits = {
+  // A mobile carrier puts many people behind one address.
+  requestsPerMinutePerAddress: 3000,
+  requestsPerMinutePerAccount: 600,
+  signInsPerMinutePerAddress: 60,
+  // Ten years of chatting up to the daily limit would make 365,000.
+  recordsPerAccount: 500_000,
+  sealedBytesPerAccount: 500_000_000,
+  sessionTokenLifetime: 15 * MINUTE,
+  refreshTokenLifetime: 365 * DAY,
+};

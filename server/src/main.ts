@@ -1,0 +1,32 @@
+import { SECOND } from '@predictions/core';
+import closeWithGrace from 'close-with-grace';
+
+import { buildServer } from './build-server';
+import { migrate } from './database/migrate';
+import { environmentSchema } from './environment/environment';
+import { readEnvironmentOrExit } from './environment/read-environment';
+import { createRealServices } from './real-services';
+
+// Long enough for the slowest request, a companion reply, to finish.
+const SHUTDOWN_GRACE = 25 * SECOND;
+
+const environment = readEnvironmentOrExit(environmentSchema);
+const services = await createRealServices(environment);
+const { database, log, monitor } = services;
+
+await migrate(database);
+const app = await buildServer(services);
+
+closeWithGrace({ delay: SHUTDOWN_GRACE, logger: false }, async ({ err, signal }) => {
+  if (err) {
+    log.fatal({ err }, 'Crashed');
+    monitor.reportError(err);
+  }
+
+  log.info({ signal }, 'Stopping');
+  await app.close();
+  await database.destroy();
+  await monitor.close();
+});
+
+await app.listen({ host: environment.HOST, port: environment.PORT });

@@ -1,0 +1,16 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+import { safeError } from './safe-error';
+
+/** Writes JSON lines, to standard output by default. Log an error as `log.warn({ err }, 'What')`. */
+export function createLog(destination?: DestinationStream): Logger {
+  return pino(
+    {
+      serializers: { err: (error) => safeError(error) },
+      // Fastify attaches these to some of its own lines. They hold the URL and the caller's address.
+      redact: { paths: ['req', 'res'], remove: true },
+      timestamp: pino.stdTimeFunctions.isoTime,
+    },
+    destination,
+  );
+}

@@ -1,0 +1,36 @@
+import { createAppleTokens } from './accounts/apple-tokens';
+import { openDeletionList } from './accounts/deletion-list';
+import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
+import { createSessionSigner } from './accounts/session-signer';
+import { systemClock } from './clock';
+import { openDatabase } from './database/database';
+import type { Environment } from './environment/environment';
+import { PRODUCTION_LIMITS } from './limits';
+import { createLog } from './monitoring/log';
+import { noMonitor } from './monitoring/monitor';
+import type { Services } from './services';
+
+export async function createRealServices(environment: Environment): Promise<Services> {
+  const log = createLog();
+
+  return {
+    database: openDatabase(environment.DATABASE_URL, log),
+    clock: systemClock,
+    log,
+    monitor: noMonitor,
+    limits: PRODUCTION_LIMITS,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    sessionSigner: await createSessionSigner(environment.SESSION_SECRET),
+    identityVerifier: createIdentityVerifier({
+      apple: { ...APPLE, audiences: [environment.APPLE_BUNDLE_ID] },
+      google: { ...GOOGLE, audiences: environment.GOOGLE_CLIENT_IDS },
+    }),
+    appleTokens: createAppleTokens({
+      bundleId: environment.APPLE_BUNDLE_ID,
+      teamId: environment.APPLE_TEAM_ID,
+      keyId: environment.APPLE_SIGN_IN_KEY_ID,
+      privateKey: environment.APPLE_SIGN_IN_PRIVATE_KEY,
+    }),
+    deletionList: await openDeletionList(environment.DELETED_ACCOUNTS_FILE),
+  };
+}

@@ -1,0 +1,25 @@
+import type { Logger } from 'pino';
+
+import type { AppleTokens } from './accounts/apple-tokens';
+import type { DeletionList } from './accounts/deletion-list';
+import type { IdentityVerifier } from './accounts/identity-verifier';
+import type { SessionSigner } from './accounts/session-signer';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { Limits } from './limits';
+import type { Monitor } from './monitoring/monitor';
+
+/** Everything that an entry point hands to the server. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  log: Logger;
+  monitor: Monitor;
+  limits: Limits;
+  /** Addresses and CIDR ranges of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+  sessionSigner: SessionSigner;
+  identityVerifier: IdentityVerifier;
+  appleTokens: AppleTokens;
+  deletionList: DeletionList;
+}
