@@ -1,5 +1,6 @@
 export * from './account';
 export * from './companion';
+export * from './crisis';
 export * from './exercises';
 export * from './program';
 export * from './scoring';

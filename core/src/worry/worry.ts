@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { typedText } from '../text';
+import { timeSchema } from '../time';
 
 export const CATEGORIES = ['health', 'work', 'relationships', 'finances', 'social'] as const;
 export const categorySchema = z.enum(CATEGORIES, 'Choose a category.');
@@ -30,11 +31,17 @@ export const worryWordsSchema = z.object({
 });
 export type WorryWords = z.infer<typeof worryWordsSchema>;
 
+const noteSchema = typedText({ max: MAX_NOTE_LENGTH });
+
+export function noteProblem(note: string): string | undefined {
+  return noteSchema.safeParse(note).error?.issues[0]?.message;
+}
+
 /** What was written once the outcome was known. */
 export const reflectionSchema = z.object({
-  note: typedText({ max: MAX_NOTE_LENGTH }),
+  note: noteSchema,
   comparison: z.enum(COMPARISONS).nullable(),
-  coping: typedText({ max: MAX_NOTE_LENGTH }),
+  coping: noteSchema,
 });
 export type Reflection = z.infer<typeof reflectionSchema>;
 
@@ -59,9 +66,15 @@ export interface Worry extends WorryFacts {
 }
 
 /** Everything that saving locks. */
-export interface Prediction extends Omit<WorryFacts, 'outcome' | 'resolvedAt'> {
-  words: WorryWords;
-}
+export const predictionSchema = z.object({
+  id: z.string(),
+  category: categorySchema,
+  probability: probabilitySchema,
+  createdAt: timeSchema,
+  deadline: timeSchema,
+  words: worryWordsSchema,
+});
+export type Prediction = z.infer<typeof predictionSchema>;
 
 export type Resolved<T extends WorryFacts> = T & { outcome: Outcome; resolvedAt: number };
 

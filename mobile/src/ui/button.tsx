@@ -6,13 +6,15 @@ import { Text } from './text';
 import { type ColorName, radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
-type Kind = 'primary' | 'secondary' | 'quiet' | 'destructive';
+/** "ink" is the plain black or white that Apple asks of a sign-in button. */
+type Kind = 'primary' | 'secondary' | 'quiet' | 'destructive' | 'ink';
 
 const LABEL_COLORS: Record<Kind, ColorName> = {
   primary: 'onAccent',
   secondary: 'accent',
   quiet: 'accent',
   destructive: 'destructive',
+  ink: 'onInk',
 };
 
 interface Props {
@@ -102,5 +104,6 @@ const useStyles = themedStyles((colors) => ({
   secondary: { backgroundColor: colors.accentSoft },
   quiet: { minHeight: TOUCH_TARGET },
   destructive: { backgroundColor: colors.destructiveSoft },
+  ink: { backgroundColor: colors.ink },
   disabled: { opacity: 0.45 },
 }));

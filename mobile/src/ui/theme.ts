@@ -12,6 +12,8 @@ const light = {
   readySoft: '#F7EBD3',
   destructive: '#A23B32',
   destructiveSoft: '#F6E3DF',
+  ink: '#000000',
+  onInk: '#FFFFFF',
   /** Dividers and the empty part of a bar. */
   line: '#E4E0D5',
   /** The edge of something to type in, at 3:1 against both surfaces. */
@@ -33,13 +35,15 @@ const dark: Colors = {
   readySoft: '#372F1C',
   destructive: '#F0968C',
   destructiveSoft: '#3A2422',
+  ink: '#FFFFFF',
+  onInk: '#000000',
   line: '#2F3B34',
   outline: '#68776D',
 };
 
 export const palettes = { light, dark };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export type Space = keyof typeof space;
 
 export const radius = { field: 14, card: 20, pill: 28 };

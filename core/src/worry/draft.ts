@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { deadlineChoiceSchema, deadlineFor, deadlineProblem } from './deadline';
+import { categorySchema, type Prediction, probabilitySchema, worryWordsSchema } from './worry';
+
+/** A worry while it is being written. It holds whatever was typed, valid or not. */
+export const worryDraftSchema = z.object({
+  text: z.string(),
+  worst: z.string(),
+  best: z.string(),
+  likely: z.string(),
+  category: categorySchema.nullable(),
+  probability: probabilitySchema,
+  deadline: deadlineChoiceSchema,
+});
+export type WorryDraft = z.infer<typeof worryDraftSchema>;
+
+export const EMPTY_WORRY_DRAFT: WorryDraft = {
+  text: '',
+  worst: '',
+  best: '',
+  likely: '',
+  category: null,
+  probability: 50,
+  deadline: 'tomorrow',
+};
+
+export type DraftProblems = Partial<Record<keyof WorryDraft, string>>;
+
+interface Saving {
+  id: string;
+  now: number;
+  zone: string;
+}
+
+type LockResult = { ok: true; prediction: Prediction } | { ok: false; problems: DraftProblems };
+
+/** Turns a draft into the prediction that saving locks, or says what is wrong with each field. */
+export function lockDraft(draft: WorryDraft, { id, now, zone }: Saving): LockResult {
+  const completeDraftSchema = worryWordsSchema.extend({
+    category: categorySchema,
+    probability: probabilitySchema,
+    deadline: z.number().superRefine((deadline, context) => {
+      const problem = deadlineProblem(deadline, now, zone);
+      if (problem !== undefined) context.addIssue(problem);
+    }),
+  });
+
+  const result = completeDraftSchema.safeParse({
+    ...draft,
+    deadline: deadlineFor(draft.deadline, now, zone),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      ({ path, message }) => [String(path[0]), message] as const,
+    );
+
+    return { ok: false, problems: Object.fromEntries(problems) };
+  }
+
+  const { category, probability, deadline, ...words } = result.data;
+
+  return { ok: true, prediction: { id, createdAt: now, category, probability, deadline, words } };
+}

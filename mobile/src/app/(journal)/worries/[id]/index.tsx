@@ -1,0 +1,1 @@
+export { WorryDetailScreen as default } from '../../../../features/worries/detail/worry-detail-screen';

@@ -1,0 +1,1 @@
+export { NewWorryScreen as default } from '../../../features/worries/new-worry-screen';

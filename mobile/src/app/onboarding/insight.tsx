@@ -1,0 +1,1 @@
+export { FirstInsightScreen as default } from '../../features/onboarding/first-insight-screen';

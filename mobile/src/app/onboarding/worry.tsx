@@ -1,0 +1,1 @@
+export { FirstWorryScreen as default } from '../../features/onboarding/first-worry-screen';

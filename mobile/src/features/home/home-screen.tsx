@@ -1,0 +1,67 @@
+import { countOf, openWorries, scoreWorries, statusOf } from '@predictions/core';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import { usePreferences, useWorries } from '../../shell/account';
+import { useDateFormat } from '../../shell/use-date-format';
+import { useNow } from '../../shell/use-time';
+import { Card } from '../../ui/card';
+import { List, ListRow } from '../../ui/list';
+import { ListScreen } from '../../ui/list-screen';
+import { Text } from '../../ui/text';
+import { ScoreSummary } from '../scores/score-summary';
+import { WorryRow } from '../worries/worry-row';
+import { HomeActions } from './home-actions';
+import { NothingPending } from './nothing-pending';
+
+export function HomeScreen(): ReactNode {
+  const worries = useWorries();
+  const { scoresHidden } = usePreferences();
+  const now = useNow();
+  const formatTime = useDateFormat('dayAndTime');
+  const score = useMemo(() => scoreWorries(worries), [worries]);
+  const open = useMemo(() => openWorries(worries), [worries]);
+
+  const header = (
+    <>
+      {!scoresHidden && (
+        <Card>
+          <ScoreSummary score={score} />
+        </Card>
+      )}
+      <Text variant="heading">Your worries</Text>
+    </>
+  );
+
+  const after = (
+    <>
+      {score && (
+        <List>
+          <ListRow
+            icon="albums-outline"
+            title="History"
+            detail={countOf(score.resolved, 'resolved worry', 'resolved worries')}
+            onPress={() => router.navigate('/history')}
+          />
+        </List>
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      header={header}
+      items={open}
+      renderItem={(worry) => (
+        <WorryRow
+          worry={worry}
+          status={statusOf(worry, now)}
+          when={`By ${formatTime(worry.deadline)}`}
+        />
+      )}
+      empty={<NothingPending hasLoggedBefore={worries.length > 0} />}
+      after={after}
+      footer={<HomeActions />}
+    />
+  );
+}

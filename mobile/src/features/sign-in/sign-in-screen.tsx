@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Intro } from '../../ui/intro';
+import { List, ListRow } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { SignInButtons } from './sign-in-buttons';
+
+export function SignInScreen(): ReactNode {
+  return (
+    <Screen title="Sign in" footer={<SignInButtons />}>
+      <Intro
+        title="Keep your journal safe"
+        message="Sign in so that a lost phone doesn't take it with it."
+      />
+      <List>
+        <ListRow
+          icon="lock-closed-outline"
+          title="Your words stay yours"
+          detail="Your journal is encrypted on this phone before it is synced."
+        />
+        <ListRow
+          icon="stats-chart-outline"
+          title="What our server sees"
+          detail="Categories, probabilities, times, outcomes and your settings. It reads a chat only to answer it."
+        />
+        <ListRow
+          icon="eye-off-outline"
+          title="No ads, no tracking"
+          detail="We never sell your data."
+        />
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Worry } from '@predictions/core';
+import type { ReactNode } from 'react';
+
+import { goBack } from '../../shell/go-back';
+import { Button } from '../../ui/button';
+import { Intro } from '../../ui/intro';
+import { Screen } from '../../ui/screen';
+import { PredictionCard } from './prediction-card';
+import { RoutedWorry } from './routed-worry';
+
+export function SavedScreen(): ReactNode {
+  return <RoutedWorry>{(worry) => <Saved worry={worry} />}</RoutedWorry>;
+}
+
+function Saved({ worry }: { worry: Worry }): ReactNode {
+  return (
+    <Screen footer={<Button label="Done" onPress={goBack} />}>
+      <Intro
+        title="It's written down"
+        message="You don't have to keep hold of it. It will be here when it's time to check."
+      />
+      <PredictionCard worry={worry} />
+    </Screen>
+  );
+}

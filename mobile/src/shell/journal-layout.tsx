@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useOnboardingHandover } from '../features/onboarding/use-onboarding-handover';
+import { AccountContext } from './account';
+import { containCrash } from './crash-boundary';
+import { STACK_OPTIONS } from './navigation-look';
+import { useAccountIfSignedIn } from './phone';
+
+export function JournalLayout(): ReactNode {
+  const account = useAccountIfSignedIn();
+  if (account === null) return null;
+
+  return (
+    <AccountContext value={account}>
+      <JournalStack />
+    </AccountContext>
+  );
+}
+
+function JournalStack(): ReactNode {
+  useOnboardingHandover();
+
+  return (
+    <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>
+      <Stack.Screen name="(tabs)" options={{ title: 'Home', headerShown: false }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import { Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { Toasts } from '../ui/toast';
+import { containCrash, CrashBoundary } from './crash-boundary';
+import { STACK_OPTIONS, useNavigationTheme } from './navigation-look';
+import { useAccountIfSignedIn } from './phone';
+
+export function RootLayout(): ReactNode {
+  const theme = useNavigationTheme();
+
+  return (
+    <ThemeProvider value={theme}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <CrashBoundary>
+          <RootStack />
+        </CrashBoundary>
+        <Toasts />
+      </KeyboardProvider>
+    </ThemeProvider>
+  );
+}
+
+/** Routes that are not named here, such as crisis help, are open to everyone. */
+function RootStack(): ReactNode {
+  const isSignedIn = useAccountIfSignedIn() !== null;
+
+  return (
+    <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(journal)" options={{ headerShown: false }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="onboarding/index" />
+        <Stack.Screen name="onboarding/worry" />
+        <Stack.Screen name="onboarding/insight" />
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
