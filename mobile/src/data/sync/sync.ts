@@ -2,6 +2,7 @@ import type { RecordKind } from '@predictions/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Entry } from '../journal/entry';
 import type { DataServices } from '../services';
 import { createExchange, type SyncParts } from './exchange';
 import { POSITION } from './position';
