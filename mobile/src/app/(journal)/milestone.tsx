@@ -1,0 +1,1 @@
+export { MilestoneScreen as default } from '../../features/tree/milestone-screen';
