@@ -5,6 +5,7 @@ import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health-routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
+import { worryRoutes } from './sync/worry-routes';
 
 /** The whole API, not yet listening. Whoever made the services closes them. */
 export async function buildServer(services: Services): Promise<App> {
@@ -23,5 +24,6 @@ export async function addAreas(app: App, services: Services): Promise<void> {
 
     accountRoutes(signedIn, services);
     syncRoutes(signedIn, services);
+    worryRoutes(signedIn, services);
   });
 }

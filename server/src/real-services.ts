@@ -8,16 +8,18 @@ import type { Environment } from './environment/environment';
 import { PRODUCTION_LIMITS } from './limits';
 import { createLog } from './monitoring/log';
 import { noMonitor } from './monitoring/monitor';
+import { createSentryMonitor } from './monitoring/sentry-monitor';
 import type { Services } from './services';
 
 export async function createRealServices(environment: Environment): Promise<Services> {
   const log = createLog();
+  const { SENTRY_DSN: dsn, SENTRY_TRACES_SAMPLE_RATE: tracesSampleRate } = environment;
 
   return {
     database: openDatabase(environment.DATABASE_URL, log),
     clock: systemClock,
     log,
-    monitor: noMonitor,
+    monitor: dsn ? createSentryMonitor({ dsn, tracesSampleRate }) : noMonitor,
     limits: PRODUCTION_LIMITS,
     trustedProxies: environment.TRUSTED_PROXIES,
     sessionSigner: await createSessionSigner(environment.SESSION_SECRET),

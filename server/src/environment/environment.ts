@@ -17,6 +17,7 @@ export const environmentSchema = z.object({
     .transform((proxies) => proxies.filter((proxy) => proxy !== 'none'))
     .pipe(z.array(proxySchema)),
   SENTRY_DSN: z.url().optional(),
+  SENTRY_TRACES_SAMPLE_RATE: z.coerce.number().min(0).max(1).default(0.01),
   ...accountVariables,
 });
 

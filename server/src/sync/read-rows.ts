@@ -1,8 +1,8 @@
-import { MAX_SYNC_BODY_BYTES, type Row } from '@predictions/core';
+import { MAX_SYNC_BODY_BYTES, type Row, type WorryRow } from '@predictions/core';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-import type { StoredRecord } from './tables';
+import type { StoredRecord, StoredWorry } from './tables';
 
 const MAX_ROWS_PER_PULL = 500;
 
@@ -43,6 +43,21 @@ export async function pullRows(
   return { rows: records.map(toRow), cursor: records.at(-1)?.version ?? cursor };
 }
 
+/** The worries that are not deleted, in the order of their ids. */
+export async function listWorries(
+  database: Database,
+  userId: string,
+  page: { after: string; limit: number },
+): Promise<WorryRow[]> {
+  const { rows: records } = await sql<StoredWorry>`
+    select * from worries
+    where user_id = ${userId} and not deleted and id > ${page.after}
+    order by id limit ${page.limit}
+  `.execute(database);
+
+  return records.map(toWorryRow);
+}
+
 export async function countRowsPast(
   database: Database,
   userId: string,
@@ -58,19 +73,21 @@ export async function countRowsPast(
   return Number(count);
 }
 
-export function toRow(record: StoredRecord): Row {
+function toRow(record: StoredRecord): Row {
+  if (!record.deleted && record.kind === 'worry') return toWorryRow(record);
+
   const { id } = record;
   const updatedAt = record.updatedAt.toISOString();
 
   if (record.deleted) return { kind: record.kind, id, updatedAt, deleted: true };
-  if (record.kind !== 'worry') {
-    return { kind: record.kind, id, updatedAt, deleted: false, bodyEnc: record.bodyEnc };
-  }
+  return { kind: record.kind, id, updatedAt, deleted: false, bodyEnc: record.bodyEnc };
+}
 
+function toWorryRow(record: StoredWorry): WorryRow {
   return {
     kind: 'worry',
-    id,
-    updatedAt,
+    id: record.id,
+    updatedAt: record.updatedAt.toISOString(),
     deleted: false,
     category: record.category,
     probability: record.probability,

@@ -31,6 +31,9 @@ export interface SyncTables {
     Emptiable<WorryColumns> & { kind: RecordKind; bodyEnc: string | null; sealedBytes: number };
 }
 
+/** A row of `worries` that is not a tombstone. */
+export type StoredWorry = SyncColumns & WorryColumns;
+
 /** A row of `records`, narrowed to the shapes that the tables' check constraints allow. */
 export type StoredRecord = SyncColumns &
   (

@@ -1,0 +1,24 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { join } from 'node:path';
+
+import { DEV_SESSION_SECRET } from '@predictions/dev-server/dev-services';
+
+/** Every variable that production requires. It accepts the sessions that a test server issues. */
+export function productionEnvironment(databaseUrl: string, scratchFolder: string) {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const privateKeyPem = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+
+  return {
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    TRUSTED_PROXIES: '127.0.0.1',
+    SESSION_SECRET: DEV_SESSION_SECRET,
+    DELETED_ACCOUNTS_FILE: join(scratchFolder, 'deleted-accounts.txt'),
+    APPLE_BUNDLE_ID: 'com.example.predictions',
+    APPLE_TEAM_ID: 'TEAM123456',
+    APPLE_SIGN_IN_KEY_ID: 'KEY1234567',
+    APPLE_SIGN_IN_PRIVATE_KEY: privateKeyPem,
+    GOOGLE_CLIENT_IDS: 'web-client,ios-client',
+  };
+}
