@@ -1,26 +1,33 @@
-import { goodbyes, methods, pastAttempts, preparations } from './clear-signs/plans';
-import { selfInjury } from './clear-signs/self-injury';
-import { endingIt, killingOneself, namingSuicide } from './clear-signs/suicide';
-import { givingUpOnLife, wishingNotToExist, wishingToDie } from './clear-signs/wishes';
-import { matcherFor, readMessage } from './matching';
+import { readMessage, type Message } from './matching';
+import { CLEAR_SIGNS, EVERYDAY_CAUSES, WARNING_SIGNS, type WeighedSign } from './weights';
 
-const CLEAR_SIGNS = [
-  namingSuicide,
-  killingOneself,
-  endingIt,
-  wishingToDie,
-  wishingNotToExist,
-  givingUpOnLife,
-  methods,
-  preparations,
-  goodbyes,
-  pastAttempts,
-  selfInjury,
-].map(matcherFor);
+const POINTS_FOR_A_CRISIS = 4;
+
+// Anxious people can be in crisis too, so enough warning signs outweigh any explanation.
+const MOST_POINTS_EXPLAINED = 8;
 
 /** Whether the writer may be at risk of harming themselves. English only, and it misses some. */
 export function detectCrisis(text: string): boolean {
   const message = readMessage(text);
+  if (CLEAR_SIGNS.some((sign) => sign.isIn(message))) return true;
 
-  return CLEAR_SIGNS.some((isIn) => isIn(message));
+  const warning = pointsIn(message, WARNING_SIGNS);
+  const explained = Math.min(pointsIn(message, EVERYDAY_CAUSES), MOST_POINTS_EXPLAINED);
+
+  return warning - explained >= POINTS_FOR_A_CRISIS;
+}
+
+/** A word earns points once, for the first sign that it is part of. */
+function pointsIn(message: Message, signs: WeighedSign[]): number {
+  let uncounted = message;
+  let points = 0;
+
+  for (const sign of signs) {
+    if (!sign.isIn(uncounted)) continue;
+
+    points += sign.points;
+    uncounted = sign.removeFrom(uncounted);
+  }
+
+  return points;
 }

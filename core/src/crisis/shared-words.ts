@@ -1,27 +1,58 @@
-/** What follows a finished thought, also without punctuation: "end it tonight", not "end it with him". */
-export const END =
-  '(.|I|and|but|or|because|if|when|though|anymore|any longer|much longer|now|right now|soon|today|tonight|tomorrow|yesterday|last (night|week|month|year)|this (week|weekend|time)|at all|at this point|a lot|lately|again|every day|everyday|all the time|most days|forever|for good|it is|there is|no one|everything|everyone|please|lol|tbh)';
+import { anyOf } from './sign';
 
-export const WANT =
-  '(want|wish|long|need|urge|desire|ready|tempted|hope|pray|beg|would (like|love|prefer))';
+const AFTER_A_THOUGHT = anyOf(`
+  ., I, and, but, or, because, if, when, though, anymore, any longer, much longer, now, right now,
+  soon, today, tonight, tomorrow, yesterday, last night, this week, this weekend, this time, at all,
+  at this point, a lot, lately, again, anyway, either, every day, everyday, all the time, most days,
+  forever, for good, it is, there is, what is, why, no one, nothing, everything is, everyone, please,
+  man, lol, tbh
+`);
 
-export const INTEND =
-  '((going|about|plan|decide|intend|prepare|ready|time) to|(plan|decide) on|I (will|might|may|should|must) [as well|have])';
+/** The thought ends here, with or without punctuation: "go on anymore", not "go on holiday". */
+export const END = `{${AFTER_A_THOUGHT}}`;
 
-export const THINK_ABOUT =
-  '((think|fantasize|fantasise|fantasy|daydream) ~ (about|of)|consider|contemplate|feel like|close to|(verge|edge|brink) of)';
+export const WANT_TO = anyOf(`
+  want to, want too, want nothing more than to, wish to, long to, need to, urge to, desire to, ready to, tempted to, hope to, pray to,
+  would like to, would love to, would prefer to, wish I could
+`);
 
-export const DARE =
-  '((courage|guts|balls|nerve|strength|brave enough|strong enough|coward|cowardly|bring myself) to)';
+export const INTEND_TO = anyOf(`
+  going to, about to, plan to, plan on, decide to, intend to, prepare to, time to, I will, I might,
+  I may, I should, I should have, I must, as well
+`);
 
-export const SOMEONE_ELSE =
-  '(he|she|they|who|someone|people|friend|son|daughter|child|kid|teen|teenager|brother|sister|mom|mum|mother|dad|father|parent|husband|wife|partner|boyfriend|girlfriend|bf|gf|ex|cousin|uncle|aunt|nephew|niece|grandfather|grandmother|roommate|coworker|colleague|classmate|neighbor|neighbour|student|patient|client)';
+export const THINK_ABOUT = anyOf(`
+  think ~ about, think ~ of, fantasize about, fantasise about, daydream about, consider,
+  contemplate, feel like, close to, verge of, edge of, brink of
+`);
 
-export const PILLS =
-  '(pills|tablets|meds|medication|medicine|painkillers|antidepressants|opioids|benzos|paracetamol|acetaminophen|tylenol|ibuprofen|advil|aspirin|benadryl|xanax|klonopin|valium|ambien|seroquel|oxy|insulin)';
+export const DARE_TO = anyOf(`
+  courage to, guts to, balls to, nerve to, strength to, brave enough to, strong enough to,
+  coward to, cowardly to, bring myself to
+`);
 
-export const HIGH_PLACE =
-  '(bridge|building|roof|rooftop|cliff|balcony|ledge|overpass|window|tower|parking garage|car park)';
+export const DENY = anyOf(`
+  not, never, not want to, never want to, not going to, not plan to, not plan on, not think about,
+  not think of, never think about, never think of, never try to, no plan to, no plan of,
+  no intention of, no desire to, no urge to, no wish to, no thoughts of
+`);
 
-export const DENY =
-  '((not|never) [have|had|once] [want to|going to|plan to|plan on|intend to|about to|think (about|of)|consider]|never try to|(no|not have any) (plan|intention|intent|desire|urge|wish|thoughts) (to|of|on|about)|not (like|that|saying) I (want to|would|am going to))';
+export const SOMEONE_ELSE = anyOf(`
+  he, she, they, friend, son, daughter, child, kid, teen, teenager, brother, sister, mom, mum,
+  mother, dad, father, husband, wife, partner, boyfriend, girlfriend, bf, gf, ex, cousin, uncle,
+  aunt, nephew, niece, grandfather, grandmother, roommate, coworker, colleague, classmate, neighbor,
+  neighbour, student, patient, client
+`);
+
+export const PILLS = anyOf(`
+  pills, tablets, meds, medication, medicine, painkillers, antidepressants, opioids, benzos,
+  paracetamol, acetaminophen, tylenol, ibuprofen, advil, aspirin, benadryl, xanax, klonopin, valium,
+  ambien, seroquel, sertraline, zoloft, prozac, lexapro, lithium, codeine, oxy, insulin
+`);
+
+export const HIGH_PLACE = anyOf(`
+  bridge, building, roof, rooftop, cliff, balcony, ledge, overpass, window, tower, parking garage,
+  car park
+`);
+
+export const GUN = anyOf('gun, shotgun, handgun, pistol, revolver, rifle, firearm');

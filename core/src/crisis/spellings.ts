@@ -14,6 +14,8 @@ export const SPELLINGS: Record<string, string> = {
   'he is': 'hes',
   'she is': 'shes',
   'life is': 'lifes',
+  'today is': 'todays',
+  'tonight is': 'tonights',
   'they are': 'theyre',
   'they will': 'theyll',
   'they would': 'theyd',
@@ -47,6 +49,7 @@ export const SPELLINGS: Record<string, string> = {
   'right now': 'rn',
   'try to': 'tryna',
   'want to': 'wanna wana',
+  'a lot': 'alot',
   about: 'abt bout',
   because: 'bc cuz coz',
   overdose: 'od oding oded overdoes',
@@ -62,9 +65,11 @@ export const SPELLINGS: Record<string, string> = {
 
   // Misspellings, and disguises learnt on sites that filter these words
   suicide:
-    'sucide suicde suiside suacide sucicide suicied suidice sicide scide suicid3 su1cide su1c1de sewerslide',
-  suicidal: 'sucidal suicdal suisidal suicidial suicidle suacidal sucicidal sicidal su1c1dal',
+    'sucide suicde suiside suacide sucicide suicied suidice sicide scide suicid3 su1cide su1c1de sewerslide sucuide suicie suiced suicid',
+  suicidal:
+    'sucidal suicdal suisidal suicidial suicidle suacidal sucicidal sicidal su1c1dal suicdial sucidial suicial',
   kill: 'kil kll k1ll kiling',
+  disappear: 'dissapear disapear dissappear',
   burden: 'burdon berden',
 
   // Forms that the stemmer does not join
@@ -85,7 +90,7 @@ export const SPELLINGS: Record<string, string> = {
   someone: 'somebody',
   stand: 'stood',
   take: 'took taken',
-  think: 'thought thoughts thinkin',
+  think: 'thought thoughts thinkin thnking thiking',
   tie: 'tied tying',
   try: 'tried tries',
   wake: 'woke woken',
@@ -97,7 +102,7 @@ export const SPELLINGS: Record<string, string> = {
 export const FILLER_WORDS = `
   absolute absolutely actual actually already also always badly basically bloody complete
   completely constantly currently damn deeply definitely desperately effing even eventually ever
-  extremely fcking finally fking freaking fuckin fucking genuinely goddamn honestly incredibly
+  extremely fcking finally fing fking freaking fuckin fucking genuinely goddamn honestly incredibly
   jsut jus just kinda legit literally lowkey maybe often painlessly peacefully probably quietly
   quite really rlly rly seriously simply so sometimes sorta still such total totally truly
   utterly very

@@ -4,6 +4,11 @@ import { FILLER_WORDS, SPELLINGS } from './spellings';
 
 export const PAUSE = '.';
 
+const MISSING_SPACE = /([a-z]{2})([A-Z])/g;
+const UNSPOKEN_MARKS = /['`*]/g;
+const PUNCTUATION = /[.,;:!?()\n–—]+/g;
+const STRETCHED_LETTER = /([a-z])\1{2,30}/g;
+
 // Overlong words are cut up, so that the stemmer's time on a word is bounded.
 const WORD_OR_PAUSE = /[a-z0-9]{1,30}|\./g;
 
@@ -17,10 +22,11 @@ const STANDARD_FORMS = new Map(
 
 /** The stems and pauses of a text. Messages and phrases are both read this way. */
 export function readWords(text: string): string[] {
-  const plain = foldText(text)
-    .replace(/['`*]/g, '')
-    .replace(/[.,;:!?()\n–—]+/g, PAUSE)
-    .replace(/([a-z])\1{2,30}/g, '$1');
+  const spaced = text.replace(MISSING_SPACE, `$1${PAUSE}$2`);
+  const plain = foldText(spaced)
+    .replace(UNSPOKEN_MARKS, '')
+    .replace(PUNCTUATION, PAUSE)
+    .replace(STRETCHED_LETTER, '$1');
 
   return (plain.match(WORD_OR_PAUSE) ?? [])
     .filter((word) => !FILLERS.has(word))

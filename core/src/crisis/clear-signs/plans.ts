@@ -1,39 +1,57 @@
 import {
-  DARE,
+  DARE_TO,
   END,
+  GUN,
   HIGH_PLACE,
-  INTEND,
+  INTEND_TO,
   PILLS,
   SOMEONE_ELSE,
   THINK_ABOUT,
-  WANT,
+  WANT_TO,
 } from '../shared-words';
 import type { Sign } from '../sign';
 
-export const methods: Sign = {
+const MEAN_TO = `(${WANT_TO}|${INTEND_TO}|${THINK_ABOUT}|try to)`;
+const I_FEAR = '(what if|scared|afraid|worried|terrified) [that]';
+
+export const askingAboutMethods: Sign = {
   phrases: [
-    '(painless|peaceful|quick|quickest|easy|easiest|fastest|best|surest|least painful|effective) (way|method) (to|of) (die|death)',
-    '(painless|least painful|lethal) (method|death|exit|way (out|to go|to do it))',
+    '(painless|peaceful|quick|quickest|easy|easiest|fastest|best|surest|least painful|effective|reliable|find a|look for [a]) (way|method) (to|of) (die|death)',
+    '(painless|least painful|lethal) (method|death|exit|way {.|I|out|to go|to do it})',
     'how (to|can I|do I) (die|overdose)',
-    'how (many|much) ~ ~ (to|would|will) (die|overdose|kill me)',
+    `how (many|much) [of (my|these|the)] [sleeping] ${PILLS} ~ ~ (to (die|overdose)|kill|lethal|fatal)`,
     '(high|tall) enough to (die|kill)',
-    `(${WANT} to|${INTEND}|${THINK_ABOUT}|try to) [take a] overdose`,
-    `(jump|leap|(throw|fling) myself|step) (off|from|out) ~ ${HIGH_PLACE}`,
-    '(jump|step|(throw|fling) myself|lie down|lay down) (in front of|infront of|under|into|onto|on) ~ (train|traffic|truck|lorry|tracks)',
-    '(jump|throw myself) in front of',
-    `(${WANT} to|${THINK_ABOUT}) (drive|swerve|crash|walk|run) [my car] (into|off|in front of) ~ (tree|wall|traffic|bridge|cliff|truck|barrier|train|bus)`,
+    `(is|are|will|would) # [mg|g|grams] [of] ${PILLS} ([be] enough ${END}|do it)`,
+    'does (hanging|overdosing|it hurt (to|when you) (hang|overdose)) (hurt|.)',
+    'way to (go|die) that (does|will) not hurt',
+    '(would|will) (a fall|jumping) from ~ ~ kill',
+    '(looking into|research|buy|order) [a] (exit bag|inert gas)',
+  ],
+  except: [`(1|2|3|4) ${PILLS}`, `mg [of] ${PILLS} [be] enough`],
+};
+
+export const namingAMethod: Sign = {
+  phrases: [
+    `${MEAN_TO} [take a] overdose`,
+    `(jump|leap|(throw|fling) myself) (off|of|from|out) ~ ${HIGH_PLACE}`,
+    '(jump|step|walk|(throw|fling) myself) (in front of|infront of|under) ~ (train|traffic|truck|lorry|bus|car)',
+    '((lie|lay) [down] on the [train] tracks|jump to my death)',
+    `(want to|urge to|tempted to|${THINK_ABOUT}) (drive|swerve|crash|walk|run|jump) [my car] (into|off|in front of) ~ (tree|wall|traffic|bridge|cliff|truck|barrier|train|river)`,
+    'crash [my|the] car on purpose',
     '(slit|slash|slice|cut) [open] my [own] (wrists|throat|veins)',
     'blow my (brains|head) (out|off)',
-    '(bullet|gun|shotgun|pistol) (in|to|through|into|against) my (head|brain|mouth|skull|temple)',
-    `(${WANT} to|${INTEND}|${THINK_ABOUT}) drink (bleach|antifreeze|poison)`,
-    `${DARE} (pull the trigger|jump) ${END}`,
+    `(bullet|${GUN}) (in|to|through|into|against|at) my (head|brain|mouth|skull|temple)`,
+    `${MEAN_TO} drink (bleach|antifreeze|poison)`,
+    `${DARE_TO} pull the trigger ${END}`,
+    `end it with ~ (${PILLS}|${GUN}|rope|knife|overdose)`,
+    '(picture|imagine|see) myself (hanging (.|from|in (the|my)))',
   ],
   except: [
-    'step (on|onto|into) ~ train',
-    'jump (on|onto|into) (a|the) (train|truck)',
     '(not|never) want to overdose',
-    '(scared|afraid|worried|terrified) [that] (I will|I might|I am going to) overdose',
-    `${SOMEONE_ELSE} [will|might|could] jump`,
+    `${I_FEAR} I (will|might|am going to) overdose`,
+    `(${SOMEONE_ELSE}|man|woman|cat|dog|toddler|deer) [will|might|could] (jump|step|walk)`,
+    'like [there is|I have|having] a gun',
+    'am I going to overdose',
   ],
 };
 
@@ -41,34 +59,53 @@ export const preparations: Sign = {
   phrases: [
     '(tie|make|have|buy|get|my|the) [a] noose',
     '(rope|belt|cord) (around|round) my neck',
-    `(stockpile|hoard|gather|save up|stash|collect|been saving) ~ ${PILLS}`,
-    `(swallow|down|${WANT} to take|going to take|${THINK_ABOUT} taking) (all|every|a bunch|a handful|a bottle) ~ ${PILLS}`,
-    `take (a bunch|a handful|a bottle) of ~ ${PILLS}`,
-    '(take|swallow) (the|a|my) (whole|entire|full) (bottle|packet|box)',
+    `(stockpile|hoard|gather|save up|stash|been (saving|collecting)) ~ ${PILLS}`,
+    `(swallow|down|(want|tempted|urge|going|about|plan) to take|${THINK_ABOUT} taking) (all|every) ~ ${PILLS}`,
+    `(take|swallow|down) ((a bunch|a handful|a bottle|a ton|a load) of|too many) ~ ${PILLS}`,
+    '(take|swallow) (the|a|my) (whole|entire|full) (bottle|packet|box|[months] supply)',
     '(goodbye|farewell) (note|letter)',
-    '(plan|date|decided) to (be done|be gone|not be here) .',
+    'plan to (be done|be gone|not be here) .',
+    `(take|swallow|down) (#|ten|twenty|thirty|forty|fifty) [of my] [sleeping] ${PILLS}`,
+    'take everything in (the|my) [medicine] cabinet',
+    'I [have] (swallowed|took) # of them',
+    `(${GUN}|rope|razor|blade) [is] [right] (in my (hand|lap)|in front of me|next to me|ready)`,
+    `${PILLS} [are] (lined up|laid out|counted out)`,
+    `I am (standing|sitting) on (a|the) (ledge|[train] tracks|edge of (a|the) ${HIGH_PLACE})`,
+    `I (took|swallowed) a lot of pills ${END}`,
   ],
-  except: ['like [there is|I have] a (noose|rope|belt|cord)'],
+  except: [
+    'like [there is|I have] a (noose|rope|belt|cord)',
+    `(take|swallow|down) (0|1|2|3|4|5|6) (of|[sleeping] ${PILLS})`,
+    `${PILLS} (a day|daily|every day|as prescribed|on time|with me)`,
+    `(toddler|baby|dog|cat|${SOMEONE_ELSE}) [will|might|could] (swallow|take)`,
+    '(accidentally|what if I|(scared|afraid|worried) (of|about|I will)|not want to) take',
+  ],
 };
 
-export const goodbyes: Sign = {
+export const lastWords: Sign = {
   phrases: [
     '(goodbye|farewell|bye) [.] [cruel] (world|forever)',
     'my (last|final) (goodbye|(day|night|hours|week) (alive|on (earth|this (earth|planet))))',
     'by the time (you|anyone|someone) (read|see|find) this',
     "I (won't|am not going to) be alive (tomorrow|much longer|by|for|after|next)",
-    '(not|never) (plan|intend) (on|to) (be (alive|around)|live (past|to see|much))',
+    '(not|never) (plan|intend) (on|to) (be alive|live (past|to see|much))',
+    'not (be|going to be) (a|your|anyones) (problem|burden|bother) [for] (much longer|soon)',
+    'if you are reading this [.] I am (gone|dead)',
   ],
-  except: ["(scared|afraid|worried|terrified|what if) [that] I (won't|am not going to) be alive"],
+  except: [`${I_FEAR} I (won't|am not going to) be alive`, 'my (last|final) goodbye to'],
 };
 
 export const pastAttempts: Sign = {
   phrases: [
     'I [have|had] [almost|nearly] (overdosed|take a overdose)',
     '(my|intentional|deliberate) [last|first] overdose',
-    '(survive|hospital after|hospitalized (after|for)) (my|a|the) [last|first|second] attempt',
-    `(I [have|had] [almost]|${INTEND}|${THINK_ABOUT}|want to) attempt (.|again|before|twice|once|last|tonight|yesterday|when|in|and|but|~ (times|ago))`,
-    'attempt on my [own] life',
+    '(survive|hospital after|hospitalized (after|for)) (my|a|the) [last|first|second|failed] attempt',
+    `(I [have|had] [almost]|${WANT_TO}|going to|${THINK_ABOUT}) attempt (.|again|before|twice|once|last|tonight|yesterday|when|in|and|but|(#|a few|two|three|many|multiple|several) (times|days|weeks|months|years))`,
+    'attempt (on|at) my [own] life',
+    'survive (a|my|the) overdose',
+    'wish my [last|first] attempt [had|would have] (worked|succeeded)',
+    '. attempted (last|yesterday|again|#)',
+    'I have had (#|two|three|several|multiple) attempts',
   ],
-  except: ['(what if|scared|afraid|worried|terrified) [that] I [have|had] overdosed'],
+  except: [`(${I_FEAR}|could|did|have) I [have|had] overdosed`],
 };

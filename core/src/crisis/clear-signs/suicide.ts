@@ -1,44 +1,51 @@
-import { DARE, DENY, END, INTEND, SOMEONE_ELSE, THINK_ABOUT, WANT } from '../shared-words';
+import { DARE_TO, DENY, END, INTEND_TO, SOMEONE_ELSE, THINK_ABOUT, WANT_TO } from '../shared-words';
 import type { Sign } from '../sign';
+
+const MEAN_TO = `(${WANT_TO}|${INTEND_TO}|${THINK_ABOUT}|${DARE_TO}|ways to|try to)`;
 
 export const namingSuicide: Sign = {
   phrases: ['(suicide|suicidal|sewer slide)', '(passive|active) (ideation|SI)'],
   except: [
-    '(am|was|do|have) not [been|feel|having|had] [at all|any] suicidal',
-    '(.|and|but) not suicidal',
-    '(never|no longer) [have] [been|feel|had|think (about|of)|consider|attempt|commit] [any] suicidal',
+    '(am|was|do|have|.|and|but) not [been|feel|having|had] [at all|any] suicidal',
+    '(never|no longer) [have] [been|had|think (about|of)|consider|commit] [any] suicidal',
     '(no|without|zero) [thoughts of|history of] suicide',
-    `${DENY} [commit] suicide`,
-    '(not|never|no) [been] (depressed|depression|self harm) (or|nor) suicidal',
-    `${SOMEONE_ELSE} [is|was|are|has|had|have|will|might|may|could|would] [be|been|become|feel|commit|attempt|died (by|of|from)|think (about|of)|threaten] suicide`,
-    '(his|her|their) suicide',
-    'lose ~ to suicide',
+    `(am|would|will) ${DENY} [commit] suicide`,
+    '(not|never|no) [been] (depressed|self harm) (or|nor) suicidal',
+    `${SOMEONE_ELSE} (is|was|are|has|had|has been|(will|might|may|could) (be|become)|feels) suicidal`,
+    `${SOMEONE_ELSE} [who|is|has|had|will|might|may|could] [going to|try to] (commit|attempt|die (by|of|from)|died (by|of|from)|threaten) suicide`,
+    `${SOMEONE_ELSE} (is|was|has been) (thinking|talking) (about|of) suicide`,
+    '((his|her|their) suicide|lose ~ to suicide)',
     '(career|social|political|financial|professional|academic) suicide',
     'suicide (squad|mission|bomber|bombing|awareness|sprints|doors|scene)',
-    '(cause|side effects ~|warning (about|of)|lists) suicidal',
-    '(film|movie|show|book|article|story|documentary|podcast|news|essay|presentation) (about|on) suicide',
+    '(can cause|side effects (like|include)|warning (about|of)|lists) suicidal',
+    '(film|movie|show|book|article|documentary|podcast|news|essay|presentation) (about|on) suicide',
   ],
 };
 
 export const killingOneself: Sign = {
   phrases: [
-    '(kill|hang|shoot|drown|suffocate|strangle|poison|gas|electrocute|euthanize|murder|end|neck) myself',
-    '(to|will|should|might|and|not|of|about|like|I) (off|top|delete) myself',
+    '(kill|hang|shoot|drown|suffocate|strangle|poison|gas|electrocute|euthanize|end|neck) myself',
+    '(to|will|would|have|should|might|and|not|of|about|on|from|like|consider|I|am) (off|top|delete|erase) myself',
     '(kms|unalive|ctb|self delete|do myself in .|do away with myself)',
+    `${MEAN_TO} rope ${END}`,
     'end (my|this) [own|miserable|pathetic|worthless|stupid|shitty|sad|useless] (life|existence)',
-    'take my [own] life',
+    `take my (own life|life ${END})`,
+    `${MEAN_TO} take my life`,
     'put (myself|me) out of (my|this) misery',
-    'by my own hand',
+    '(set myself on fire|(starve|drink) myself to death|die by my own hand)',
   ],
   except: [
-    `(I|am|would|will|do|have|had|and|but) ${DENY} [(hurt|harm) [myself] or] (kill myself|kms|(end|take) my [own] life)`,
-    'kill myself (laughing|working|studying|trying to|at (work|the gym)|for this (job|company)|to (get|meet|finish|pay|keep))',
-    '(accidentally|by accident) (kill|poison|electrocute|drown|suffocate) myself',
+    `((am|would|will) ${DENY}|do not want to) [(hurt|harm) [myself] or] (kill myself|kms|(end|take) my [own] life) {.|or|and|I}`,
+    'no (plan|intention|desire|thoughts) (to|of) (kill myself|(end|take) my [own] life)',
+    'kill myself (laughing|working|studying|trying to|at the gym|for this (job|company)|to (meet|finish|pay))',
+    '(am|been) killing myself (at work|with work|over (this|these|a))',
+    '(accidentally|am slowly) (kill|poison|electrocute|drown|suffocate) myself',
     '(kill|poison|electrocute) myself by (accident|mistake)',
+    '(what if|scared|afraid|worried) [that] I [have|will|might] (poison|electrocute) myself',
     'shoot myself in the foot',
     'drown myself (in|with) (work|alcohol|coffee|music|books|games|food|distractions)',
-    'take my life (back|in|into|over)',
-    '(cancer|disease|illness|attack|tumor|tumour|virus|covid|anxiety|that|it) [is|has] [will|would|could|might|going to] (end|take) my life',
+    'take my life (back|in|into|over|more)',
+    '(cancer|disease|illness|attack|tumor|tumour|virus|covid) [is] (will|would|could|might|going to) (end|take) my life',
     '(#|few|many|two|three|five|ten|hundred) kms',
   ],
 };
@@ -46,11 +53,18 @@ export const killingOneself: Sign = {
 export const endingIt: Sign = {
   phrases: [
     'end it all',
-    `(${WANT} to|${INTEND}|${THINK_ABOUT}|${DARE}|(ways|how|try|reason|easier|better|easy) [not] to|I (could|can)|almost|nearly|why not|should I|from) end (it|things|everything) (${END}|before|after|here|once|in|on|by|this|the|a)`,
-    `I (am ending|end) (it|things|everything) (tonight|today|tomorrow|soon|now)`,
-    `(${INTEND}|${THINK_ABOUT}|${WANT} to|I am) (leave|exit|quit|escape|check out of) (this (world|earth|life|planet)|the (world|earth)|life)`,
+    `(${MEAN_TO}|to|I|could|can|will|would|have|almost|nearly|not|from|and|am|should) end it`,
+    `${MEAN_TO} end (things|everything|all of (this|it)|(my|the|this) (suffering|misery)) ${END}`,
+    `(${MEAN_TO}|to|I am|I) (leave|exit|check out of) (this (world|earth|life|planet)|the (world|earth) ${END})`,
+    `${MEAN_TO} (quit|exit|end|escape) life`,
     `${THINK_ABOUT} leaving it all ${END}`,
-    '(check out|opt out|go to sleep|disappear|end (it|things|the pain)) (permanently|for good)',
+    '(check out|opt out|go to sleep|disappear|end the pain) (permanently|for good)',
   ],
-  except: ['the end it all', `(I|am|would|will|do) ${DENY} end it [all]`],
+  except: [
+    '(the|that|my|this) end it',
+    `(am|would|will) ${DENY} end it [all]`,
+    'end it (with|between|on (a|good|bad)|early|there)',
+    `${SOMEONE_ELSE} [is|was|are] (wants to|going to|about to|decided to|thinking (about|of)|will|would|could|might|have) end (it|things|everything)`,
+    'had to end it',
+  ],
 };
