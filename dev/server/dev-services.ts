@@ -1,5 +1,6 @@
 import { createSessionSigner } from '@predictions/server/src/accounts/session-signer';
-import { openDatabase } from '@predictions/server/src/database/database';
+import { databaseOn } from '@predictions/server/src/database/database';
+import { openPool } from '@predictions/server/src/database/pool';
 import { type Limits, PRODUCTION_LIMITS } from '@predictions/server/src/limits';
 import { noMonitor } from '@predictions/server/src/monitoring/monitor';
 import type { Services } from '@predictions/server/src/services';
@@ -28,8 +29,11 @@ export interface DevServices extends Services {
 
 /** The real database, and a stand-in for everything that would need an account or a key. */
 export async function createDevServices(databaseUrl: string, log: Logger): Promise<DevServices> {
+  const pool = openPool(databaseUrl, log);
+
   return {
-    database: openDatabase(databaseUrl, log),
+    database: databaseOn(pool),
+    pool,
     clock: createMovableClock(),
     log,
     monitor: noMonitor,

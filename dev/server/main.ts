@@ -36,7 +36,7 @@ closeWithGrace({ logger: false }, async ({ err }) => {
   if (err) console.error(err);
 
   await app.close();
-  await services.database.destroy();
+  await services.pool.end();
 });
 
 const address = await app.listen({ host: environment.HOST, port: environment.PORT });

@@ -12,7 +12,7 @@ const SHUTDOWN_GRACE = 25 * SECOND;
 
 const environment = readEnvironmentOrExit(environmentSchema);
 const services = await createRealServices(environment);
-const { database, log, monitor } = services;
+const { database, pool, log, monitor } = services;
 
 await migrate(database);
 const app = await buildServer(services);
@@ -25,7 +25,7 @@ closeWithGrace({ delay: SHUTDOWN_GRACE, logger: false }, async ({ err, signal })
 
   log.info({ signal }, 'Stopping');
   await app.close();
-  await database.destroy();
+  await pool.end();
   await monitor.close();
 });
 

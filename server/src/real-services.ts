@@ -3,7 +3,8 @@ import { openDeletionList } from './accounts/deletion-list';
 import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
 import { createSessionSigner } from './accounts/session-signer';
 import { systemClock } from './clock';
-import { openDatabase } from './database/database';
+import { databaseOn } from './database/database';
+import { openPool } from './database/pool';
 import type { Environment } from './environment/environment';
 import { PRODUCTION_LIMITS } from './limits';
 import { createLog } from './monitoring/log';
@@ -13,10 +14,12 @@ import type { Services } from './services';
 
 export async function createRealServices(environment: Environment): Promise<Services> {
   const log = createLog();
+  const pool = openPool(environment.DATABASE_URL, log);
   const { SENTRY_DSN: dsn, SENTRY_TRACES_SAMPLE_RATE: tracesSampleRate } = environment;
 
   return {
-    database: openDatabase(environment.DATABASE_URL, log),
+    database: databaseOn(pool),
+    pool,
     clock: systemClock,
     log,
     monitor: dsn ? createSentryMonitor({ dsn, tracesSampleRate }) : noMonitor,

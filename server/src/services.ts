@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { AppleTokens } from './accounts/apple-tokens';
@@ -12,6 +13,8 @@ import type { Monitor } from './monitoring/monitor';
 /** Everything that an entry point hands to the server. */
 export interface Services {
   database: Database;
+  /** The connections under `database`. Sync uses them for prepared statements, which Kysely lacks. */
+  pool: Pool;
   clock: Clock;
   log: Logger;
   monitor: Monitor;

@@ -7,8 +7,9 @@ import {
   dropDatabase,
   withDatabaseName,
 } from '@predictions/dev-server/local-postgres';
-import { openDatabase } from '@predictions/server/src/database/database';
+import { databaseOn } from '@predictions/server/src/database/database';
 import { migrate } from '@predictions/server/src/database/migrate';
+import { openPool } from '@predictions/server/src/database/pool';
 import type { TestProject } from 'vitest/node';
 
 declare module 'vitest' {
@@ -33,7 +34,7 @@ export async function createEmptyDatabase() {
 
 export async function createThrowawayDatabase() {
   const { url, drop } = await createEmptyDatabase();
-  const database = openDatabase(url, console);
+  const database = databaseOn(openPool(url, console));
 
   try {
     await migrate(database).finally(() => database.destroy());

@@ -8,7 +8,7 @@ import type { Session } from './session-signer';
 import { isSessionLive } from './sessions';
 
 /** Makes every route in this scope refuse a caller who has no live session. */
-export function requireSession(scope: App, { sessionSigner, database, limits }: Services): void {
+export function requireSession(scope: App, { sessionSigner, pool, limits }: Services): void {
   scope.decorateRequest('session', null);
 
   const limitAccount = limitRate(scope, {
@@ -19,7 +19,7 @@ export function requireSession(scope: App, { sessionSigner, database, limits }: 
   scope.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const session = token ? await sessionSigner.verify(token) : null;
-    if (!session || !(await isSessionLive(database, session))) throw unauthorized();
+    if (!session || !(await isSessionLive(pool, session))) throw unauthorized();
 
     request.setDecorator('session', session);
     await limitAccount(request, reply);

@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { RefreshRequest, SessionTokens } from '@predictions/core';
 
 import type { Database } from '../database/database';
+import type { Connection } from '../database/pool';
 import { unauthorized } from '../http/refusal';
 import type { Services } from '../services';
 import type { Session } from './session-signer';
@@ -73,15 +74,15 @@ export async function refreshSession(
   return tokensFor(services, { userId, sessionId }, successor);
 }
 
-export async function isSessionLive(database: Database, session: Session): Promise<boolean> {
-  const found = await database
-    .selectFrom('sessions')
-    .select('id')
-    .where('userId', '=', session.userId)
-    .where('id', '=', session.sessionId)
-    .executeTakeFirst();
+/** Prepared, since it runs on every request. */
+export async function isSessionLive(connection: Connection, session: Session): Promise<boolean> {
+  const { rowCount } = await connection.query({
+    name: 'is-session-live',
+    text: 'select from sessions where user_id = $1 and id = $2',
+    values: [session.userId, session.sessionId],
+  });
 
-  return found !== undefined;
+  return rowCount === 1;
 }
 
 export async function endSession(database: Database, session: Session): Promise<void> {

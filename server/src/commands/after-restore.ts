@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { readDeletionList } from '../accounts/deletion-list';
 import { afterRestore } from '../database/after-restore';
-import { openDatabase } from '../database/database';
+import { databaseOn } from '../database/database';
 import { migrate } from '../database/migrate';
+import { openPool } from '../database/pool';
 import { readEnvironmentOrExit } from '../environment/read-environment';
 import { databaseUrlVariable } from '../environment/variables';
 import { createLog } from '../monitoring/log';
@@ -19,7 +20,7 @@ if (paths.length === 0) {
 const lists = await Promise.all(paths.map(readDeletionList));
 const deletedAccountIds = [...new Set(lists.flat())];
 
-const database = openDatabase(environment.DATABASE_URL, createLog());
+const database = databaseOn(openPool(environment.DATABASE_URL, createLog()));
 try {
   await migrate(database);
   await afterRestore(database, deletedAccountIds);

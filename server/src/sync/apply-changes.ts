@@ -1,12 +1,9 @@
-import { type ChangeResult, type Row, rowSchema } from '@predictions/core';
+import { type ChangeResult, rowSchema, type SyncRequest } from '@predictions/core';
 
-import type { User } from '../accounts/lock-user';
-import type { Database } from '../database/database';
-import { describeIssues } from '../http/validation';
-import type { Limits } from '../limits';
-import { keyOf, merge } from './merge';
-import { findRows } from './read-rows';
-import { reasonFull, type Usage, usageAfter } from './usage';
+import { type Connection, inTransaction } from '../database/pool';
+import type { Services } from '../services';
+import { planWrites } from './plan-writes';
+import { type Account, readAccount } from './read-rows';
 import { writeRows } from './write-rows';
 
 // Their ids are fixed, so a tombstone would block that day or milestone for good.
@@ -15,50 +12,43 @@ const changeSchema = rowSchema.refine(
   { path: ['deleted'], message: 'Program days and milestones are never deleted.' },
 );
 
-/** Merges and stores each change, or refuses it alone. The user's row must be locked. */
+export interface Applied {
+  /** As it stood just before the changes. */
+  account: Account;
+  /** The request's epoch is stale or its cursor is ahead of the account, so nothing was applied. */
+  startOver: boolean;
+  results: ChangeResult[];
+  rowsWritten: number;
+}
+
+/**
+ * Reads, merges and writes. Two phones of one account rarely write at the same moment, so this
+ * first tries without holding the account's lock in between, which saves three round trips of five.
+ */
 export async function applyChanges(
-  transaction: Database,
-  user: User,
-  changes: unknown[],
-  limits: Limits,
-): Promise<{ results: ChangeResult[]; lastVersion: number }> {
+  { pool, limits }: Services,
+  userId: string,
+  { epoch, cursor, changes }: SyncRequest,
+): Promise<Applied> {
   const checked = changes.map((change) => changeSchema.safeParse(change));
   const ids = checked.flatMap((change) => change.data?.id ?? []);
-  const storedRows = await findRows(transaction, user.id, ids);
 
-  const stored = new Map(storedRows.map((row) => [keyOf(row), row]));
-  const toWrite = new Map<string, Row>();
-  let usage: Usage = { recordCount: user.recordCount, sealedBytes: user.sealedBytes };
+  async function attempt(connection: Connection): Promise<Applied | null> {
+    const account = await readAccount(connection, userId, ids);
+    const startOver = (epoch !== null && epoch !== account.epoch) || cursor > account.lastVersion;
+    const plan = planWrites(account, startOver ? [] : checked, limits);
 
-  function apply(incoming: Row): ChangeResult {
-    const key = keyOf(incoming);
-    const current = toWrite.get(key) ?? stored.get(key);
-    const winner = merge(current, incoming);
-    if (winner === current) return { status: 'merged', row: winner };
-
-    const nextUsage = usageAfter(usage, current, winner);
-    const reason = reasonFull(usage, nextUsage, limits);
-    if (reason !== null) return { status: 'refused', reason };
-
-    usage = nextUsage;
-    toWrite.set(key, winner);
-    return { status: 'merged', row: winner };
+    if (!(await writeRows(connection, account, plan))) return null;
+    return { account, startOver, results: plan.results, rowsWritten: plan.rows.length };
   }
 
-  const results = checked.map((change): ChangeResult => {
-    if (change.success) return apply(change.data);
-    return { status: 'refused', reason: describeIssues(change.error, 'change') };
-  });
-
-  const lastVersion = user.lastVersion + toWrite.size;
-  if (toWrite.size > 0) {
-    await writeRows(transaction, user, [...toWrite.values()]);
-    await transaction
-      .updateTable('users')
-      .set({ ...usage, lastVersion })
-      .where('id', '=', user.id)
-      .execute();
+  async function attemptUnderLock(connection: Connection): Promise<Applied | null> {
+    await connection.query('select from users where id = $1 for no key update', [userId]);
+    return attempt(connection);
   }
 
-  return { results, lastVersion };
+  const applied = (await attempt(pool)) ?? (await inTransaction(pool, attemptUnderLock));
+  if (!applied) throw new Error('The account was written to while it was locked.');
+
+  return applied;
 }

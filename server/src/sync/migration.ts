@@ -41,17 +41,32 @@ export const syncMigration: Migration = {
       );
       create index on sealed_records (user_id, version);
 
+      create function from_milliseconds(milliseconds bigint) returns timestamptz immutable
+        return to_timestamp(milliseconds::float8 / 1000)::timestamptz(3);
+
+      create function to_iso_time(moment timestamptz) returns text stable
+        return to_char(moment at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+      -- Both tables, with each row as it travels to a phone.
       create view records as
-        select user_id, id, version, updated_at, deleted, 'worry'::text as kind,
-          category, probability, created_at, deadline, outcome, resolved_at, text_enc, note_enc,
-          null::text as body_enc,
-          coalesce(octet_length(text_enc), 0) + coalesce(octet_length(note_enc), 0) as sealed_bytes
+        select user_id, id, version, deleted, 'worry'::text as kind,
+          coalesce(octet_length(text_enc), 0) + coalesce(octet_length(note_enc), 0) as sealed_bytes,
+          case when deleted
+            then json_build_object('kind', 'worry', 'id', id,
+              'updatedAt', to_iso_time(updated_at), 'deleted', true)
+            else json_build_object('kind', 'worry', 'id', id,
+              'updatedAt', to_iso_time(updated_at), 'deleted', false,
+              'category', category, 'probability', probability,
+              'createdAt', to_iso_time(created_at), 'deadline', to_iso_time(deadline),
+              'outcome', outcome, 'resolvedAt', to_iso_time(resolved_at),
+              'textEnc', text_enc, 'noteEnc', note_enc)
+          end as wire_row
         from worries
         union all
-        select user_id, id, version, updated_at, deleted, kind,
-          null, null, null, null, null, null, null, null,
-          body_enc,
-          coalesce(octet_length(body_enc), 0)
+        select user_id, id, version, deleted, kind,
+          coalesce(octet_length(body_enc), 0),
+          json_strip_nulls(json_build_object('kind', kind, 'id', id,
+            'updatedAt', to_iso_time(updated_at), 'deleted', deleted, 'bodyEnc', body_enc))
         from sealed_records;
     `.execute(database);
   },

@@ -1,101 +1,101 @@
 import { MAX_SYNC_BODY_BYTES, type Row, type WorryRow } from '@predictions/core';
-import { sql } from 'kysely';
 
-import type { Database } from '../database/database';
-import type { StoredRecord, StoredWorry } from './tables';
+import type { User } from '../accounts/lock-user';
+import type { Connection } from '../database/pool';
+import { unauthorized } from '../http/refusal';
 
 const MAX_ROWS_PER_PULL = 500;
 
-export interface Pull {
-  rows: Row[];
-  cursor: number;
-  remaining: number;
+export type Account = Pick<
+  User,
+  | 'id'
+  | 'epoch'
+  | 'keyId'
+  | 'preferences'
+  | 'timeZone'
+  | 'hasSynced'
+  | 'lastVersion'
+  | 'recordCount'
+  | 'sealedBytes'
+>;
+
+/** The versions above `after`, up to and including `upTo`. */
+interface VersionRange {
+  after: number;
+  upTo: number;
 }
 
-/** The account's rows, of any kind, that have one of these ids. */
-export async function findRows(database: Database, userId: string, ids: string[]): Promise<Row[]> {
-  if (ids.length === 0) return [];
-
-  const { rows: records } = await sql<StoredRecord>`
-    select * from records where user_id = ${userId} and id = any(${ids})
-  `.execute(database);
-
-  return records.map(toRow);
-}
-
-/** The next page of rows written past `cursor`, bounded both in rows and in bytes. */
-export async function pullRows(
-  database: Database,
+/** The account and its rows with these ids, of any kind, as they stood at one moment. */
+export async function readAccount(
+  connection: Connection,
   userId: string,
-  cursor: number,
-): Promise<Omit<Pull, 'remaining'>> {
-  const { rows: records } = await sql<StoredRecord>`
-    with page as (
-      select * from records
-      where user_id = ${userId} and version > ${cursor}
-      order by version limit ${MAX_ROWS_PER_PULL}
-    ), weighed as (
-      select *, sum(sealed_bytes) over (order by version) as bytes_so_far from page
-    )
-    select * from weighed where bytes_so_far <= ${MAX_SYNC_BODY_BYTES} order by version
-  `.execute(database);
+  ids: string[],
+): Promise<Account & { stored: Row[] }> {
+  const { rows } = await connection.query<Account & { stored: Row[] }>({
+    name: 'read-account',
+    text: `
+      select id, epoch, key_id "keyId", preferences, time_zone "timeZone", has_synced "hasSynced",
+        last_version "lastVersion", record_count "recordCount", sealed_bytes "sealedBytes",
+        (
+          select coalesce(json_agg(wire_row), '[]') from records
+          where user_id = $1 and records.id = any($2)
+        ) as stored
+      from users where id = $1`,
+    values: [userId, ids],
+  });
 
-  return { rows: records.map(toRow), cursor: records.at(-1)?.version ?? cursor };
+  if (!rows[0]) throw unauthorized();
+  return rows[0];
+}
+
+/** The first page of the rows in this range, bounded both in rows and in bytes. */
+export async function readPage(
+  connection: Connection,
+  userId: string,
+  { after, upTo }: VersionRange,
+): Promise<{ rows: Row[]; cursor: number }> {
+  const { rows } = await connection.query<{ version: number; row: Row }>({
+    name: 'read-page',
+    text: `
+      with page as (
+        select version, wire_row, sum(sealed_bytes) over (order by version) as bytes_so_far
+        from records where user_id = $1 and version > $2 and version <= $3
+        order by version limit ${MAX_ROWS_PER_PULL}
+      )
+      select version, wire_row as row from page
+      where bytes_so_far <= ${MAX_SYNC_BODY_BYTES} order by version`,
+    values: [userId, after, upTo],
+  });
+
+  return { rows: rows.map(({ row }) => row), cursor: rows.at(-1)?.version ?? upTo };
+}
+
+export async function countRows(
+  connection: Connection,
+  userId: string,
+  { after, upTo }: VersionRange,
+): Promise<number> {
+  if (after === upTo) return 0;
+
+  const { rows } = await connection.query<{ count: string }>(
+    'select count(*) from records where user_id = $1 and version > $2 and version <= $3',
+    [userId, after, upTo],
+  );
+
+  return Number(rows[0]?.count);
 }
 
 /** The worries that are not deleted, in the order of their ids. */
 export async function listWorries(
-  database: Database,
+  connection: Connection,
   userId: string,
   page: { after: string; limit: number },
 ): Promise<WorryRow[]> {
-  const { rows: records } = await sql<StoredWorry>`
-    select * from worries
-    where user_id = ${userId} and not deleted and id > ${page.after}
-    order by id limit ${page.limit}
-  `.execute(database);
+  const { rows } = await connection.query<{ row: WorryRow }>(
+    `select wire_row as row from records
+    where user_id = $1 and kind = 'worry' and not deleted and id > $2 order by id limit $3`,
+    [userId, page.after, page.limit],
+  );
 
-  return records.map(toWorryRow);
-}
-
-export async function countRowsPast(
-  database: Database,
-  userId: string,
-  cursor: number,
-): Promise<number> {
-  const { count } = await database
-    .selectFrom('records')
-    .select(({ fn }) => fn.countAll<string>().as('count'))
-    .where('userId', '=', userId)
-    .where('version', '>', cursor)
-    .executeTakeFirstOrThrow();
-
-  return Number(count);
-}
-
-function toRow(record: StoredRecord): Row {
-  if (!record.deleted && record.kind === 'worry') return toWorryRow(record);
-
-  const { id } = record;
-  const updatedAt = record.updatedAt.toISOString();
-
-  if (record.deleted) return { kind: record.kind, id, updatedAt, deleted: true };
-  return { kind: record.kind, id, updatedAt, deleted: false, bodyEnc: record.bodyEnc };
-}
-
-function toWorryRow(record: StoredWorry): WorryRow {
-  return {
-    kind: 'worry',
-    id: record.id,
-    updatedAt: record.updatedAt.toISOString(),
-    deleted: false,
-    category: record.category,
-    probability: record.probability,
-    createdAt: record.createdAt.toISOString(),
-    deadline: record.deadline.toISOString(),
-    outcome: record.outcome,
-    resolvedAt: record.resolvedAt?.toISOString() ?? null,
-    textEnc: record.textEnc,
-    noteEnc: record.noteEnc,
-  };
+  return rows.map(({ row }) => row);
 }

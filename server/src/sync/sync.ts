@@ -1,90 +1,52 @@
 import { DEFAULT_PREFERENCES, type SyncRequest, type SyncResponse } from '@predictions/core';
-import { IANAZone } from 'luxon';
 
-import { lockUser, type User } from '../accounts/lock-user';
-import type { Database } from '../database/database';
+import type { Connection } from '../database/pool';
 import type { Services } from '../services';
-import { applyChanges } from './apply-changes';
+import { type Applied, applyChanges } from './apply-changes';
 import { keyOf } from './merge';
-import { countRowsPast, type Pull, pullRows } from './read-rows';
+import { countRows, readPage } from './read-rows';
+import { saveSettings } from './save-settings';
 
-/**
- * One exchange with a phone. Writes are numbered while the user's row is locked, so they commit in
- * the order of their numbers and a cursor can never step over one.
- */
-export function sync(
-  { database, limits }: Services,
+/** One exchange with a phone: its changes go in, and what it has not seen comes out. */
+export async function sync(
+  services: Services,
   userId: string,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  return database.transaction().execute(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    const account = {
-      accountId: user.id,
-      epoch: user.epoch,
-      keyId: user.keyId,
-      preferences: { ...DEFAULT_PREFERENCES, ...user.preferences },
-    };
+  const applied = await applyChanges(services, userId, request);
+  const { account, startOver, results } = applied;
+  const { id: accountId, epoch, keyId } = account;
+  const preferences = { ...DEFAULT_PREFERENCES, ...account.preferences };
 
-    if (mustStartOver(user, request)) {
-      const everything = { rows: [], cursor: 0, remaining: user.recordCount };
-      return { ...account, ...everything, startOver: true, results: [] };
-    }
+  if (!startOver) {
+    await saveSettings(services.database, account, request);
+    Object.assign(preferences, request.preferences);
+  }
 
-    await saveSettings(transaction, user, request);
-    const { results, lastVersion } = await applyChanges(transaction, user, request.changes, limits);
-    const { rows, cursor, remaining } = await pull(transaction, user, request.cursor, lastVersion);
-
-    const answered = new Set(
-      results.flatMap((result) => (result.status === 'merged' ? keyOf(result.row) : [])),
-    );
-    return {
-      ...account,
-      preferences: { ...account.preferences, ...request.preferences },
-      startOver: false,
-      results,
-      rows: rows.filter((row) => !answered.has(keyOf(row))),
-      cursor,
-      remaining,
-    };
-  });
+  const { rows, cursor, remaining } = await pull(services.pool, request.cursor, applied);
+  return { accountId, epoch, startOver, results, rows, cursor, remaining, keyId, preferences };
 }
 
-function mustStartOver(user: User, { epoch, cursor }: SyncRequest): boolean {
-  return (epoch !== null && epoch !== user.epoch) || cursor > user.lastVersion;
-}
-
-async function saveSettings(
-  transaction: Database,
-  user: User,
-  request: SyncRequest,
-): Promise<void> {
-  const { preferences, timeZone = user.timeZone } = request;
-  const hasMoved = timeZone !== user.timeZone && IANAZone.isValidZone(timeZone);
-  if (user.hasSynced && !hasMoved && !preferences) return;
-
-  await transaction
-    .updateTable('users')
-    .set({
-      hasSynced: true,
-      preferences: { ...user.preferences, ...preferences },
-      timeZone: hasMoved ? timeZone : user.timeZone,
-    })
-    .where('id', '=', user.id)
-    .execute();
-}
-
-/** `user` is as it stood before this request's own writes, which the phone gets as results. */
+/** Stops short of this request's own writes, which the phone gets as results. */
 async function pull(
-  transaction: Database,
-  user: User,
+  connection: Connection,
   cursor: number,
-  lastVersion: number,
-): Promise<Pull> {
-  if (cursor === user.lastVersion) return { rows: [], cursor: lastVersion, remaining: 0 };
+  { account, startOver, results, rowsWritten }: Applied,
+): Promise<Pick<SyncResponse, 'rows' | 'cursor' | 'remaining'>> {
+  if (startOver) return { rows: [], cursor: 0, remaining: account.recordCount };
 
-  const page = await pullRows(transaction, user.id, cursor);
-  if (page.cursor >= user.lastVersion) return { ...page, cursor: lastVersion, remaining: 0 };
+  const upTo = account.lastVersion;
+  const caughtUp = { cursor: upTo + rowsWritten, remaining: 0 };
+  if (cursor === upTo) return { rows: [], ...caughtUp };
 
-  return { ...page, remaining: await countRowsPast(transaction, user.id, page.cursor) };
+  const page = await readPage(connection, account.id, { after: cursor, upTo });
+  const unread = await countRows(connection, account.id, { after: page.cursor, upTo });
+
+  const answered = new Set(
+    results.flatMap((result) => (result.status === 'merged' ? keyOf(result.row) : [])),
+  );
+  const rows = page.rows.filter((row) => !answered.has(keyOf(row)));
+
+  if (unread === 0) return { rows, ...caughtUp };
+  return { rows, cursor: page.cursor, remaining: unread + rowsWritten };
 }

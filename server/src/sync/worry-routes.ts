@@ -24,7 +24,7 @@ const pageSchema = z.object({
 
 /** One worry at a time, under the same rules as POST /sync. */
 export function worryRoutes(app: App, services: Services): void {
-  const { database, clock } = services;
+  const { pool, clock } = services;
 
   app.put('/worries/:id', {
     schema: {
@@ -57,7 +57,7 @@ export function worryRoutes(app: App, services: Services): void {
       const { after = '', limit } = request.query;
 
       // The extra row shows whether another page follows.
-      const rows = await listWorries(database, userId, { after, limit: limit + 1 });
+      const rows = await listWorries(pool, userId, { after, limit: limit + 1 });
       const worries = rows.slice(0, limit).map((row) => toResource(row, userId, clock.now()));
       const lastOfFullPage = rows.length > limit ? worries.at(-1) : undefined;
 
@@ -80,13 +80,11 @@ export function worryRoutes(app: App, services: Services): void {
   });
 }
 
-function applyChange({ database, limits }: Services, userId: string, row: Row): Promise<Row> {
-  return database.transaction().execute(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    const [result] = (await applyChanges(transaction, user, [row], limits)).results;
-    if (result?.status === 'merged') return result.row;
+async function applyChange(services: Services, userId: string, row: Row): Promise<Row> {
+  const applied = await applyChanges(services, userId, { epoch: null, cursor: 0, changes: [row] });
+  const [result] = applied.results;
+  if (result?.status === 'merged') return result.row;
 
-    // The route has checked the row, so only a limit is left to refuse it.
-    throw new RefusalError(409, 'account_full', result?.reason ?? 'The account is full.');
-  });
+  // The route has checked the row, so only a limit is left to refuse it.
+  throw new RefusalError(409, 'account_full', result?.reason ?? 'The account is full.');
 }

@@ -1,102 +1,97 @@
 import type { Row } from '@predictions/core';
-import type { Insertable } from 'kysely';
 
-import type { User } from '../accounts/lock-user';
-import type { Database } from '../database/database';
-import type { SyncColumns, SyncTables } from './tables';
+import type { Connection } from '../database/pool';
+import type { Account } from './read-rows';
+import type { Usage } from './usage';
 
-type WorryValues = Insertable<SyncTables['worries']>;
-type SealedValues = Insertable<SyncTables['sealedRecords']>;
+// Everything else hangs on `account`, which locks the user's row until the commit. So writes
+// commit in the order of their numbers, and a cursor can never step over one.
+const WRITE_ROWS = `
+  with account as (
+    update users set last_version = $3, record_count = $4, sealed_bytes = $5
+    where id = $1 and last_version = $2
+    returning id
+  ),
+  change as (
+    select account.id as user_id, incoming.* from account, json_to_recordset($6) as incoming (
+      kind text, id text, version integer, "updatedAt" bigint, deleted boolean,
+      category text, probability smallint, "createdAt" bigint, deadline bigint,
+      outcome text, "resolvedAt" bigint, "textEnc" text, "noteEnc" text, "bodyEnc" text
+    )
+  ),
+  saved_worry as (
+    insert into worries (user_id, id, version, updated_at, deleted,
+      category, probability, created_at, deadline, text_enc,
+      outcome, resolved_at, note_enc)
+    select user_id, id, version, from_milliseconds("updatedAt"), deleted,
+      category, probability, from_milliseconds("createdAt"), from_milliseconds(deadline), "textEnc",
+      outcome, from_milliseconds("resolvedAt"), "noteEnc"
+    from change where kind = 'worry' and not deleted
+    -- This names no part of the prediction, so nothing can rewrite one.
+    on conflict (user_id, id) do update set
+      version = excluded.version, updated_at = excluded.updated_at,
+      outcome = excluded.outcome, resolved_at = excluded.resolved_at, note_enc = excluded.note_enc
+  ),
+  deleted_worry as (
+    insert into worries (user_id, id, version, updated_at, deleted)
+    select user_id, id, version, from_milliseconds("updatedAt"), deleted
+    from change where kind = 'worry' and deleted
+    on conflict (user_id, id) do update set
+      version = excluded.version, updated_at = excluded.updated_at, deleted = true,
+      category = null, probability = null, created_at = null, deadline = null, text_enc = null,
+      outcome = null, resolved_at = null, note_enc = null
+  ),
+  sealed_record as (
+    insert into sealed_records (user_id, id, version, updated_at, deleted, kind, body_enc)
+    select user_id, id, version, from_milliseconds("updatedAt"), deleted, kind, "bodyEnc"
+    from change where kind <> 'worry'
+    on conflict (user_id, id, kind) do update set
+      version = excluded.version, updated_at = excluded.updated_at,
+      deleted = excluded.deleted, body_enc = excluded.body_enc
+  )
+  select from account`;
 
-/** Stores rows that won their merge, numbered on from the user's last version. */
-export async function writeRows(transaction: Database, user: User, rows: Row[]): Promise<void> {
-  const worries: WorryValues[] = [];
-  const deletedWorries: SyncColumns[] = [];
-  const sealed: SealedValues[] = [];
+/**
+ * Stores rows that won their merge, numbered on from the account's last version. Stores nothing,
+ * and returns false, if the account has been written to since it was read.
+ */
+export async function writeRows(
+  connection: Connection,
+  { id, lastVersion }: Account,
+  { rows, usage }: { rows: Row[]; usage: Usage },
+): Promise<boolean> {
+  if (rows.length === 0) return true;
 
-  for (const [index, row] of rows.entries()) {
-    const columns: SyncColumns = {
-      userId: user.id,
-      id: row.id,
-      version: user.lastVersion + index + 1,
-      updatedAt: new Date(row.updatedAt),
-      deleted: row.deleted,
-    };
+  const numbered = rows.map((row, index) => ({
+    version: lastVersion + index + 1,
+    ...row,
+    ...timesOf(row),
+  }));
+  const { rowCount } = await connection.query({
+    name: 'write-rows',
+    text: WRITE_ROWS,
+    values: [
+      id,
+      lastVersion,
+      lastVersion + rows.length,
+      usage.recordCount,
+      usage.sealedBytes,
+      JSON.stringify(numbered),
+    ],
+  });
 
-    if (row.kind !== 'worry') {
-      sealed.push({ ...columns, kind: row.kind, bodyEnc: row.deleted ? null : row.bodyEnc });
-    } else if (row.deleted) {
-      deletedWorries.push(columns);
-    } else {
-      worries.push({
-        ...columns,
-        category: row.category,
-        probability: row.probability,
-        createdAt: new Date(row.createdAt),
-        deadline: new Date(row.deadline),
-        outcome: row.outcome,
-        resolvedAt: row.resolvedAt === null ? null : new Date(row.resolvedAt),
-        textEnc: row.textEnc,
-        noteEnc: row.noteEnc,
-      });
-    }
-  }
-
-  if (worries.length > 0) await saveWorries(transaction, worries);
-  if (deletedWorries.length > 0) await emptyWorries(transaction, deletedWorries);
-  if (sealed.length > 0) await saveSealed(transaction, sealed);
+  return rowCount === 1;
 }
 
-/** The update names no part of the prediction, so nothing can rewrite one. */
-async function saveWorries(transaction: Database, values: WorryValues[]): Promise<void> {
-  await transaction
-    .insertInto('worries')
-    .values(values)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
-        version: ref('excluded.version'),
-        updatedAt: ref('excluded.updatedAt'),
-        outcome: ref('excluded.outcome'),
-        resolvedAt: ref('excluded.resolvedAt'),
-        noteEnc: ref('excluded.noteEnc'),
-      })),
-    )
-    .execute();
-}
+/** As numbers, because PostgreSQL refuses some offsets that ISO 8601 allows. */
+function timesOf(row: Row): Record<string, number | null> {
+  const updatedAt = Date.parse(row.updatedAt);
+  if (row.deleted || row.kind !== 'worry') return { updatedAt };
 
-async function emptyWorries(transaction: Database, values: SyncColumns[]): Promise<void> {
-  await transaction
-    .insertInto('worries')
-    .values(values)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
-        version: ref('excluded.version'),
-        updatedAt: ref('excluded.updatedAt'),
-        deleted: true,
-        category: null,
-        probability: null,
-        createdAt: null,
-        deadline: null,
-        outcome: null,
-        resolvedAt: null,
-        textEnc: null,
-        noteEnc: null,
-      })),
-    )
-    .execute();
-}
-
-async function saveSealed(transaction: Database, values: SealedValues[]): Promise<void> {
-  await transaction
-    .insertInto('sealedRecords')
-    .values(values)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'id', 'kind']).doUpdateSet(({ ref }) => ({
-        version: ref('excluded.version'),
-        updatedAt: ref('excluded.updatedAt'),
-        deleted: ref('excluded.deleted'),
-        bodyEnc: ref('excluded.bodyEnc'),
-      })),
-    )
-    .execute();
+  return {
+    updatedAt,
+    createdAt: Date.parse(row.createdAt),
+    deadline: Date.parse(row.deadline),
+    resolvedAt: row.resolvedAt === null ? null : Date.parse(row.resolvedAt),
+  };
 }

@@ -31,7 +31,7 @@ export async function startTestServer({
     signIn: (request?: Partial<SignInRequest>) => signInTo(app, request),
     async stop() {
       await app.close();
-      await services.database.destroy();
+      await services.pool.end();
     },
   };
 }
