@@ -24,6 +24,10 @@ function JournalStack(): ReactNode {
   return (
     <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>
       <Stack.Screen name="(tabs)" options={{ title: 'Home', headerShown: false }} />
+      <Stack.Screen
+        name="milestone"
+        options={{ animation: 'fade', headerBackVisible: false }}
+      />{' '}
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import type { DataServices } from '../data/services';
+import type { Config } from '../device/config';
 import type { Dialogs } from '../device/dialogs';
 import type { Haptics } from '../device/haptics';
 import type { Links } from '../device/links';
@@ -9,6 +10,7 @@ import { useProvided } from './use-provided';
 
 /** Everything that the app needs from the phone. An entry point hands it in. */
 export interface Services extends DataServices {
+  config: Pick<Config, 'termsUrl' | 'privacyUrl'>;
   dialogs: Dialogs;
   haptics: Haptics;
   links: Links;

@@ -6,10 +6,13 @@ import { usePreferences, useWorries } from '../../shell/account';
 import { useDateFormat } from '../../shell/use-date-format';
 import { useNow } from '../../shell/use-time';
 import { Card } from '../../ui/card';
+import { Divider } from '../../ui/divider';
 import { List, ListRow } from '../../ui/list';
 import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
 import { ScoreSummary } from '../scores/score-summary';
+import { MilestoneCelebration } from '../tree/milestone-celebration';
+import { TreeProgress } from '../tree/tree-progress';
 import { WorryRow } from '../worries/worry-row';
 import { HomeActions } from './home-actions';
 import { NothingPending } from './nothing-pending';
@@ -27,6 +30,8 @@ export function HomeScreen(): ReactNode {
       {!scoresHidden && (
         <Card>
           <ScoreSummary score={score} />
+          <Divider />
+          <TreeProgress falseAlarms={score?.falseAlarms ?? 0} />
         </Card>
       )}
       <Text variant="heading">Your worries</Text>
@@ -49,19 +54,22 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <ListScreen
-      header={header}
-      items={open}
-      renderItem={(worry) => (
-        <WorryRow
-          worry={worry}
-          status={statusOf(worry, now)}
-          when={`By ${formatTime(worry.deadline)}`}
-        />
-      )}
-      empty={<NothingPending hasLoggedBefore={worries.length > 0} />}
-      after={after}
-      footer={<HomeActions />}
-    />
+    <>
+      <MilestoneCelebration />{' '}
+      <ListScreen
+        header={header}
+        items={open}
+        renderItem={(worry) => (
+          <WorryRow
+            worry={worry}
+            status={statusOf(worry, now)}
+            when={`By ${formatTime(worry.deadline)}`}
+          />
+        )}
+        empty={<NothingPending hasLoggedBefore={worries.length > 0} />}
+        after={after}
+        footer={<HomeActions />}
+      />
+    </>
   );
 }

@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config';
+
+import type { Config } from '../src/device/config';
+import type { ReleaseSettings } from './release-settings';
+
+const ACCENT = '#2F6B4F';
+const LIGHT_BACKGROUND = '#F7F4ED';
+const DARK_BACKGROUND = '#121814';
+
+/** `assets` is the path to mobile/assets from the project that is being built. */
+export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig {
+  const runtimeConfig: Config = {
+    serverUrl: settings.SERVER_URL,
+    termsUrl: settings.TERMS_URL,
+    privacyUrl: settings.PRIVACY_URL,
+    google: {
+      webClientId: settings.GOOGLE_WEB_CLIENT_ID,
+      iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
+    },
+    sentryDsn: settings.SENTRY_DSN,
+  };
+  const googleUrlScheme = settings.GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+
+  return {
+    // The name shows on the lock screen, so it says nothing of anxiety.
+    name: 'Predictions',
+    slug: 'predictions',
+    scheme: 'predictions',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assets}/icon.png`,
+    primaryColor: ACCENT,
+    ios: {
+      bundleIdentifier: settings.APP_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      usesAppleSignIn: true,
+    },
+    android: {
+      package: settings.APP_ID,
+      // A restored journal would come without its key. A new phone gets it by syncing.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assets}/adaptive-icon.png`,
+        monochromeImage: `${assets}/monochrome-icon.png`,
+        backgroundColor: ACCENT,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      'expo-apple-authentication',
+      'expo-localization',
+      'expo-secure-store',
+      ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${assets}/splash.png`,
+          imageWidth: 160,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+    ],
+    extra: { ...runtimeConfig, eas: { projectId: settings.EAS_PROJECT_ID } },
+  };
+}
