@@ -1,1 +1,2 @@
 export * from './exercise-session';
+export * from './names';

@@ -1,1 +1,2 @@
 export * from './program-day';
+export * from './program-record';

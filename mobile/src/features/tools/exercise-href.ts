@@ -1,0 +1,9 @@
+import type { ExerciseId } from '@predictions/core';
+import type { Href } from 'expo-router';
+
+/** Where an exercise is done. Given a worry, a technique keeps its words in view. */
+export function exerciseHref(id: ExerciseId, worryId?: string): Href {
+  if (id === 'breathing' || id === 'grounding' || id === 'willingness') return `/${id}`;
+
+  return { pathname: '/exercises/[id]', params: { id, worryId } };
+}
