@@ -1,0 +1,4 @@
+export * from './entitlement';
+export * from './leeway';
+export * from './plans';
+export * from './receipt';
