@@ -10,6 +10,21 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
+export function countWorries(count: number): string {
+  return countOf(count, 'worry', 'worries');
+}
+
+export function countResolved(count: number): string {
+  return countOf(count, 'resolved worry', 'resolved worries');
+}
+
+/** "Monday", "Monday and Friday" or "Monday, Tuesday and Friday". Hermes has no Intl.ListFormat. */
+export function listInWords(items: readonly string[]): string {
+  if (items.length <= 1) return items.join('');
+
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 /** "You expected about 7 of these 10 to happen. 1 did." */
 export function headlineSentence(score: Score): string {
   if (score.resolved === 1) {
@@ -34,4 +49,14 @@ function onlyOutcomeSentence({ happened, partial }: Score): string {
   if (happened === 1) return 'It happened.';
 
   return partial === 1 ? 'It partly happened.' : "It didn't happen.";
+}
+
+/** "6 of your 10 resolved worries didn't happen." */
+export function falseAlarmSentence({ falseAlarms, resolved }: Score): string {
+  if (resolved === 1) {
+    return `Your 1 resolved worry ${falseAlarms === 1 ? 'was' : "wasn't"} a false alarm.`;
+  }
+  if (falseAlarms === 0) return `None of your ${resolved} resolved worries was a false alarm.`;
+
+  return `${falseAlarms} of your ${resolved} resolved worries didn't happen.`;
 }
