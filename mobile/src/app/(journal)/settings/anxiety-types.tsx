@@ -1,0 +1,1 @@
+export { AnxietyTypesScreen as default } from '../../../features/settings/anxiety-types-screen';

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { usePreferences } from '../../shell/account';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { AnxietyTypeList } from '../onboarding/anxiety-type-list';
+import { useSetPreferences } from './use-set-preferences';
+
+export function AnxietyTypesScreen(): ReactNode {
+  const { anxietyTypes } = usePreferences();
+  const setPreferences = useSetPreferences();
+
+  return (
+    <Screen title="Anxiety types">
+      <Section title="What sounds like you?" detail="Choose any. We'll fit the exercises to them.">
+        <AnxietyTypeList
+          chosen={anxietyTypes}
+          onChange={(chosen) => setPreferences({ anxietyTypes: chosen })}
+        />
+      </Section>
+    </Screen>
+  );
+}
