@@ -4,6 +4,7 @@ import { chromium } from 'playwright-core';
 
 import { ICONS, iconSvg } from './icons';
 import { lottieAnimation } from './lottie/animation';
+import type { Part } from './part';
 import { oak } from './stages/oak';
 import { sapling } from './stages/sapling';
 import { seed } from './stages/seed';
@@ -24,7 +25,9 @@ function assetPath(name: string): string {
   return fileURLToPath(new URL(`../../mobile/assets/${name}`, import.meta.url));
 }
 
-async function writeAnimation(name: string, animation: object): Promise<void> {
+async function writeAnimation(name: string, before: Part[], after: Part[]): Promise<void> {
+  const animation = lottieAnimation(name, before, after);
+
   await writeFile(assetPath(`tree/${name}.json`), JSON.stringify(animation));
 }
 
@@ -34,8 +37,8 @@ async function drawTree(): Promise<void> {
   for (const [index, { name, parts }] of STAGES.entries()) {
     const before = STAGES[index - 1];
 
-    await writeAnimation(name, lottieAnimation(parts, parts));
-    if (before) await writeAnimation(`${name}-growing`, lottieAnimation(before.parts, parts));
+    await writeAnimation(name, parts, parts);
+    if (before) await writeAnimation(`${name}-growing`, before.parts, parts);
   }
 }
 

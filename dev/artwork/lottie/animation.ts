@@ -24,9 +24,10 @@ const UNMOVED = {
 };
 
 /** A Lottie file whose first frame is one stage and whose last frame is another. */
-export function lottieAnimation(before: Part[], after: Part[]): object {
+export function lottieAnimation(name: string, before: Part[], after: Part[]): object {
   return {
     v: FORMAT_VERSION,
+    nm: name,
     fr: FRAMES_PER_SECOND,
     ip: 0,
     op: GROWTH_FRAMES,

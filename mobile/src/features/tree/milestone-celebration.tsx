@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useAccount, usePreferences, useWorries } from '../../shell/account';
 import { useServices } from '../../shell/services';
 import { useSave } from '../../shell/use-save';
+import { useIsLocked } from '../privacy/use-is-locked';
 import { useRecordedMilestones } from './use-recorded-milestones';
 
 /**
@@ -14,14 +15,14 @@ import { useRecordedMilestones } from './use-recorded-milestones';
  */
 export function MilestoneCelebration(): ReactNode {
   const { journal, sync } = useAccount();
-  const { clock, lifecycle } = useServices();
+  const { clock } = useServices();
   const { scoresHidden } = usePreferences();
   const save = useSave();
   const worries = useWorries();
   const recorded = useRecordedMilestones();
   const falseAlarms = useMemo(() => scoreWorries(worries)?.falseAlarms ?? 0, [worries]);
 
-  const isInView = useSyncExternalStore(lifecycle.onChange, lifecycle.presence) === 'active';
+  const isInView = useIsInView();
   // A milestone's record can arrive on a later page than the worries that reached it.
   const isPulling = useStore(sync.state, (state) => state.remaining > 0);
 
@@ -46,4 +47,12 @@ export function MilestoneCelebration(): ReactNode {
   );
 
   return null;
+}
+
+function useIsInView(): boolean {
+  const { lifecycle } = useServices();
+  const presence = useSyncExternalStore(lifecycle.onChange, lifecycle.presence);
+  const isLocked = useIsLocked();
+
+  return presence === 'active' && !isLocked;
 }

@@ -1,7 +1,7 @@
 import { MILESTONE_STAGES, type MilestoneThreshold } from '@predictions/core';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { usePreferences } from '../../shell/account';
 import { goBack } from '../../shell/go-back';
@@ -14,6 +14,10 @@ import { CELEBRATIONS } from './celebrations';
 import { TreePicture } from './tree-picture';
 import { useRecordedMilestones } from './use-recorded-milestones';
 
+const MAX_PICTURE_SIZE = 280;
+// On a short phone this leaves room for the words.
+const PICTURE_SHARE_OF_HEIGHT = 0.38;
+
 /** Shows the highest milestone in the journal, so that a link cannot claim one. */
 export function MilestoneScreen(): ReactNode {
   const threshold = useRecordedMilestones().at(-1);
@@ -25,19 +29,24 @@ export function MilestoneScreen(): ReactNode {
 
 function ReachedMilestone({ threshold }: { threshold: MilestoneThreshold }): ReactNode {
   const { title, growing } = CELEBRATIONS[threshold];
+  const { height } = useWindowDimensions();
+  const size = Math.min(MAX_PICTURE_SIZE, height * PICTURE_SHARE_OF_HEIGHT);
 
   useAnnouncement(title);
 
   return (
     <Screen title="Milestone" footer={<Button label="Continue" onPress={goBack} />}>
       <Column align="center" style={styles.content}>
-        <TreePicture stage={MILESTONE_STAGES[threshold]} growing={growing} style={styles.picture} />
+        <TreePicture
+          stage={MILESTONE_STAGES[threshold]}
+          growing={growing}
+          style={{ width: size, height: size }}
+        />
         <Text variant="display" centered>
           {title}
         </Text>
         <Text color="muted" centered>
-          That makes {threshold} false alarms: {threshold} times that something you feared didn't
-          happen.
+          That makes {threshold} false alarms. Each one felt real, and none of them happened.
         </Text>
       </Column>
     </Screen>
@@ -46,5 +55,4 @@ function ReachedMilestone({ threshold }: { threshold: MilestoneThreshold }): Rea
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  picture: { width: 280, height: 280 },
 });

@@ -2,8 +2,8 @@ import type { TreeStage } from '@predictions/core';
 import LottieView, { type AnimationObject } from 'lottie-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReduceMotion } from '../../ui/use-reduce-motion';
 import { STAGES } from './stages';
 
 interface Props {
@@ -14,18 +14,25 @@ interface Props {
 }
 
 export function TreePicture({ stage, growing, style }: Props): ReactNode {
-  const isMotionReduced = useReducedMotion();
   const { phrase, still } = STAGES[stage];
-  const plays = growing !== undefined && !isMotionReduced;
+  const stillPicture = <LottieView source={still} style={StyleSheet.absoluteFill} />;
 
   return (
     <View accessible role="img" aria-label={`A drawing of ${phrase}`} style={style}>
-      <LottieView
-        source={plays ? growing : still}
-        autoPlay={plays}
-        loop={false}
-        style={StyleSheet.absoluteFill}
-      />
+      {growing ? <PlayedOnce source={growing} withoutMotion={stillPicture} /> : stillPicture}
     </View>
   );
+}
+
+interface PlayedOnceProps {
+  source: AnimationObject;
+  withoutMotion: ReactNode;
+}
+
+function PlayedOnce({ source, withoutMotion }: PlayedOnceProps): ReactNode {
+  const isMotionReduced = useReduceMotion();
+  if (isMotionReduced === null) return null;
+  if (isMotionReduced) return withoutMotion;
+
+  return <LottieView source={source} autoPlay loop={false} style={StyleSheet.absoluteFill} />;
 }
