@@ -1,4 +1,3 @@
-import { createSessionSigner } from '@predictions/server/src/accounts/session-signer';
 import { databaseOn } from '@predictions/server/src/database/database';
 import { openPool } from '@predictions/server/src/database/pool';
 import { type Limits, PRODUCTION_LIMITS } from '@predictions/server/src/limits';
@@ -10,8 +9,6 @@ import { createRecordingAppleTokens, type RecordingAppleTokens } from './stand-i
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
 import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
 import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
-
-export const DEV_SESSION_SECRET = 'the dev server signs anyone in, so this guards nothing';
 
 /** Tests and benchmarks send all their users' requests from one address, as fast as they can. */
 export const DEV_LIMITS: Limits = {
@@ -39,7 +36,6 @@ export async function createDevServices(databaseUrl: string, log: Logger): Promi
     monitor: noMonitor,
     limits: DEV_LIMITS,
     trustedProxies: [],
-    sessionSigner: await createSessionSigner(DEV_SESSION_SECRET),
     identityVerifier: trustingIdentityVerifier,
     appleTokens: createRecordingAppleTokens(),
     deletionList: createMemoryDeletionList(),

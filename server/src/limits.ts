@@ -11,6 +11,7 @@ export interface Limits {
   /** Tombstones count, since they are kept as long as the account. */
   recordsPerAccount: number;
   sealedBytesPerAccount: number;
+  sessionsPerAccount: number;
   /** In milliseconds. */
   sessionTokenLifetime: number;
   /** In milliseconds, counted from the session's last refresh. */
@@ -25,6 +26,7 @@ export const PRODUCTION_LIMITS: Limits = {
   // Ten years of chatting up to the daily limit would make 365,000.
   recordsPerAccount: 500_000,
   sealedBytesPerAccount: 500_000_000,
+  sessionsPerAccount: 50,
   sessionTokenLifetime: 15 * MINUTE,
   refreshTokenLifetime: 365 * DAY,
 };

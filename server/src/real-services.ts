@@ -1,7 +1,6 @@
 import { createAppleTokens } from './accounts/apple-tokens';
 import { openDeletionList } from './accounts/deletion-list';
 import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
-import { createSessionSigner } from './accounts/session-signer';
 import { systemClock } from './clock';
 import { databaseOn } from './database/database';
 import { openPool } from './database/pool';
@@ -25,7 +24,6 @@ export async function createRealServices(environment: Environment): Promise<Serv
     monitor: dsn ? createSentryMonitor({ dsn, tracesSampleRate }) : noMonitor,
     limits: PRODUCTION_LIMITS,
     trustedProxies: environment.TRUSTED_PROXIES,
-    sessionSigner: await createSessionSigner(environment.SESSION_SECRET),
     identityVerifier: createIdentityVerifier({
       apple: { ...APPLE, audiences: [environment.APPLE_BUNDLE_ID] },
       google: { ...GOOGLE, audiences: environment.GOOGLE_CLIENT_IDS },

@@ -4,7 +4,6 @@ import type { Logger } from 'pino';
 import type { AppleTokens } from './accounts/apple-tokens';
 import type { DeletionList } from './accounts/deletion-list';
 import type { IdentityVerifier } from './accounts/identity-verifier';
-import type { SessionSigner } from './accounts/session-signer';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { Limits } from './limits';
@@ -21,7 +20,6 @@ export interface Services {
   limits: Limits;
   /** Addresses and CIDR ranges of the proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
-  sessionSigner: SessionSigner;
   identityVerifier: IdentityVerifier;
   appleTokens: AppleTokens;
   deletionList: DeletionList;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { listVariable, privateKeyVariable } from '../environment/variables';
 
 export const accountVariables = {
-  SESSION_SECRET: z.string().min(32, 'Must be at least 32 characters.'),
   DELETED_ACCOUNTS_FILE: z.string(),
   APPLE_BUNDLE_ID: z.string(),
   APPLE_TEAM_ID: z.string(),

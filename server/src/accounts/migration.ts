@@ -23,6 +23,7 @@ export const accountsMigration: Migration = {
       create table sessions (
         user_id uuid not null references users on delete cascade,
         id uuid not null default gen_random_uuid(),
+        token_hashes text[] not null,
         refresh_hash text not null,
         successor_hashes text[] not null default '{}',
         expires_at timestamptz not null,

@@ -4,11 +4,10 @@ import type { App } from '../http/app';
 import { limitRate } from '../http/limit-rate';
 import { unauthorized } from '../http/refusal';
 import type { Services } from '../services';
-import type { Session } from './session-signer';
-import { isSessionLive } from './sessions';
+import { findSession, type Session } from './sessions';
 
 /** Makes every route in this scope refuse a caller who has no live session. */
-export function requireSession(scope: App, { sessionSigner, pool, limits }: Services): void {
+export function requireSession(scope: App, { pool, limits }: Services): void {
   scope.decorateRequest('session', null);
 
   const limitAccount = limitRate(scope, {
@@ -18,8 +17,8 @@ export function requireSession(scope: App, { sessionSigner, pool, limits }: Serv
 
   scope.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token ? await sessionSigner.verify(token) : null;
-    if (!session || !(await isSessionLive(pool, session))) throw unauthorized();
+    const session = token ? await findSession(pool, token) : null;
+    if (!session) throw unauthorized();
 
     request.setDecorator('session', session);
     await limitAccount(request, reply);

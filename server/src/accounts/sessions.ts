@@ -1,50 +1,50 @@
-import { createHash, randomBytes } from 'node:crypto';
-
 import type { RefreshRequest, SessionTokens } from '@predictions/core';
 
 import type { Database } from '../database/database';
 import type { Connection } from '../database/pool';
 import { unauthorized } from '../http/refusal';
+import type { Limits } from '../limits';
 import type { Services } from '../services';
-import type { Session } from './session-signer';
+import { claimedUserId, hashOf, newSessionToken, randomToken } from './tokens';
 
-const MAX_UNUSED_SUCCESSORS = 5;
+const MAX_HASHES_KEPT = 5;
+
+/** One sign-in on one phone. */
+export interface Session {
+  userId: string;
+  sessionId: string;
+}
 
 export async function startSession(services: Services, userId: string): Promise<SessionTokens> {
   const { database, limits } = services;
-  const refreshToken = newRefreshToken();
+  const tokens = newTokens(userId, limits);
 
+  await makeRoomForSession(services, userId);
   await database
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('expiresAt', '<=', new Date())
-    .execute();
-
-  const session = await database
     .insertInto('sessions')
     .values({
       userId,
-      refreshHash: hashOf(refreshToken),
+      tokenHashes: [hashOf(tokens.sessionToken)],
+      refreshHash: hashOf(tokens.refreshToken),
       expiresAt: expiryAfter(limits.refreshTokenLifetime),
     })
-    .returning(['userId', 'id as sessionId'])
-    .executeTakeFirstOrThrow();
+    .execute();
 
-  return tokensFor(services, session, refreshToken);
+  return tokens;
 }
 
 /**
  * Rotates the refresh token. The old one works until a successor is first used, or a lost reply
  * would sign people out. Retries can arrive in any order, so any of their successors will do.
  */
-export async function refreshSession(
-  services: Services,
+export function refreshSession(
+  { database, limits }: Services,
   { lastAccountId: userId, refreshToken }: RefreshRequest,
 ): Promise<SessionTokens> {
   const hash = hashOf(refreshToken);
-  const successor = newRefreshToken();
+  const tokens = newTokens(userId, limits);
 
-  const sessionId = await services.database.transaction().execute(async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     const session = await transaction
       .selectFrom('sessions')
       .selectAll()
@@ -60,29 +60,34 @@ export async function refreshSession(
     await transaction
       .updateTable('sessions')
       .set({
+        tokenHashes: withHashOf(tokens.sessionToken, session.tokenHashes),
         refreshHash: hash,
-        successorHashes: [...unused, hashOf(successor)].slice(-MAX_UNUSED_SUCCESSORS),
-        expiresAt: expiryAfter(services.limits.refreshTokenLifetime),
+        successorHashes: withHashOf(tokens.refreshToken, unused),
+        expiresAt: expiryAfter(limits.refreshTokenLifetime),
       })
       .where('userId', '=', userId)
       .where('id', '=', session.id)
       .execute();
 
-    return session.id;
+    return tokens;
   });
-
-  return tokensFor(services, { userId, sessionId }, successor);
 }
 
-/** Prepared, since it runs on every request. */
-export async function isSessionLive(connection: Connection, session: Session): Promise<boolean> {
-  const { rowCount } = await connection.query({
-    name: 'is-session-live',
-    text: 'select from sessions where user_id = $1 and id = $2',
-    values: [session.userId, session.sessionId],
+/** Null when the token is forged, has expired or was revoked. Prepared: every request runs it. */
+export async function findSession(
+  connection: Connection,
+  sessionToken: string,
+): Promise<Session | null> {
+  const userId = claimedUserId(sessionToken);
+  if (userId === null) return null;
+
+  const { rows } = await connection.query<{ id: string }>({
+    name: 'find-session',
+    text: 'select id from sessions where user_id = $1 and $2 = any(token_hashes)',
+    values: [userId, hashOf(sessionToken)],
   });
 
-  return rowCount === 1;
+  return rows[0] ? { userId, sessionId: rows[0].id } : null;
 }
 
 export async function endSession(database: Database, session: Session): Promise<void> {
@@ -93,25 +98,35 @@ export async function endSession(database: Database, session: Session): Promise<
     .execute();
 }
 
-async function tokensFor(
-  { sessionSigner, limits }: Services,
-  session: Session,
-  refreshToken: string,
-): Promise<SessionTokens> {
-  const sessionToken = await sessionSigner.sign(session, expiryAfter(limits.sessionTokenLifetime));
+/** At the limit, the session that has gone unused the longest is ended. */
+async function makeRoomForSession({ database, limits }: Services, userId: string): Promise<void> {
+  const surplus = database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('expiresAt', 'desc')
+    .offset(limits.sessionsPerAccount - 1);
 
-  return { accountId: session.userId, sessionToken, refreshToken };
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'in', surplus)
+    .execute();
 }
 
-/** In real time and not the clock service's, since that is what jose checks a token against. */
+function newTokens(userId: string, limits: Limits): SessionTokens {
+  return {
+    accountId: userId,
+    sessionToken: newSessionToken(userId, expiryAfter(limits.sessionTokenLifetime)),
+    refreshToken: randomToken(),
+  };
+}
+
+function withHashOf(token: string, hashes: string[]): string[] {
+  return [...hashes, hashOf(token)].slice(-MAX_HASHES_KEPT);
+}
+
+/** In real time, whatever the clock service says the date is. */
 function expiryAfter(lifetime: number): Date {
   return new Date(Date.now() + lifetime);
-}
-
-function newRefreshToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-function hashOf(refreshToken: string): string {
-  return createHash('sha256').update(refreshToken).digest('hex');
 }

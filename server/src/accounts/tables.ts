@@ -25,6 +25,8 @@ export interface UsersTable {
 interface SessionsTable {
   userId: string;
   id: Generated<string>;
+  /** The hashes of the latest session tokens. */
+  tokenHashes: string[];
   /** The hash of the refresh token that was issued at sign-in, or else used last. */
   refreshHash: string;
   /** The hashes of the tokens handed out in exchange for it. None of them has been used yet. */

@@ -10,6 +10,7 @@ import { recordRequests } from '../monitoring/record-requests';
 import type { Services } from '../services';
 import { answerBadAddress, answerErrors } from './answer-errors';
 import type { App } from './app';
+import { closeConnectionsOnShutdown } from './close-connections';
 import { limitRate } from './limit-rate';
 import { serveOpenApi } from './openapi';
 import { validatorCompiler } from './validation';
@@ -36,6 +37,7 @@ export async function createApp(services: Services): Promise<App> {
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app, services.monitor);
   recordRequests(app, services.monitor);
+  closeConnectionsOnShutdown(app);
 
   await app.register(rateLimit, { global: false });
   const perMinute = services.limits.requestsPerMinutePerAddress;

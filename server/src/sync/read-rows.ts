@@ -4,7 +4,7 @@ import type { User } from '../accounts/lock-user';
 import type { Connection } from '../database/pool';
 import { unauthorized } from '../http/refusal';
 
-const MAX_ROWS_PER_PULL = 500;
+const MAX_VERSIONS_PER_PAGE = 1000;
 
 export type Account = Pick<
   User,
@@ -37,8 +37,11 @@ export async function readAccount(
       select id, epoch, key_id "keyId", preferences, time_zone "timeZone", has_synced "hasSynced",
         last_version "lastVersion", record_count "recordCount", sealed_bytes "sealedBytes",
         (
-          select coalesce(json_agg(wire_row), '[]') from records
-          where user_id = $1 and records.id = any($2)
+          -- "offset 0" forces one index lookup for each id. Otherwise the plan is made for the
+          -- average account, and reads every row of a large one.
+          select coalesce(json_agg(wire_row), '[]') from unnest($2::text[]) as wanted, lateral (
+            select wire_row from records where user_id = $1 and records.id = wanted offset 0
+          ) as found
         ) as stored
       from users where id = $1`,
     values: [userId, ids],
@@ -48,26 +51,28 @@ export async function readAccount(
   return rows[0];
 }
 
-/** The first page of the rows in this range, bounded both in rows and in bytes. */
+/** The first page of the rows in this range, bounded both in versions and in bytes. */
 export async function readPage(
   connection: Connection,
   userId: string,
   { after, upTo }: VersionRange,
 ): Promise<{ rows: Row[]; cursor: number }> {
-  const { rows } = await connection.query<{ version: number; row: Row }>({
+  const end = Math.min(upTo, after + MAX_VERSIONS_PER_PAGE);
+  const { rows } = await connection.query<{ row: Row; readUpTo: number }>({
     name: 'read-page',
     text: `
       with page as (
-        select version, wire_row, sum(sealed_bytes) over (order by version) as bytes_so_far
+        select version, wire_row, sum(sealed_bytes) over in_order as bytes_so_far,
+          coalesce(lead(version) over in_order - 1, $3) as read_up_to
         from records where user_id = $1 and version > $2 and version <= $3
-        order by version limit ${MAX_ROWS_PER_PULL}
+        window in_order as (order by version)
       )
-      select version, wire_row as row from page
+      select wire_row as row, read_up_to "readUpTo" from page
       where bytes_so_far <= ${MAX_SYNC_BODY_BYTES} order by version`,
-    values: [userId, after, upTo],
+    values: [userId, after, end],
   });
 
-  return { rows: rows.map(({ row }) => row), cursor: rows.at(-1)?.version ?? upTo };
+  return { rows: rows.map(({ row }) => row), cursor: rows.at(-1)?.readUpTo ?? end };
 }
 
 export async function countRows(
@@ -92,8 +97,11 @@ export async function listWorries(
   page: { after: string; limit: number },
 ): Promise<WorryRow[]> {
   const { rows } = await connection.query<{ row: WorryRow }>(
-    `select wire_row as row from records
-    where user_id = $1 and kind = 'worry' and not deleted and id > $2 order by id limit $3`,
+    `with page as (
+      select id from worries where user_id = $1 and not deleted and id > $2 order by id limit $3
+    )
+    select (select wire_row from records where user_id = $1 and kind = 'worry' and id = page.id) as row
+    from page order by id`,
     [userId, page.after, page.limit],
   );
 

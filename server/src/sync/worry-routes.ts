@@ -1,7 +1,6 @@
 import { recordIdSchema, type Row, toIsoTime } from '@predictions/core';
 import { z } from 'zod';
 
-import { lockUser } from '../accounts/lock-user';
 import { sessionOf } from '../accounts/require-session';
 import type { App } from '../http/app';
 import { RefusalError } from '../http/refusal';

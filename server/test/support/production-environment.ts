@@ -1,9 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { join } from 'node:path';
 
-import { DEV_SESSION_SECRET } from '@predictions/dev-server/dev-services';
-
-/** Every variable that production requires. It accepts the sessions that a test server issues. */
+/** Every variable that production requires. */
 export function productionEnvironment(databaseUrl: string, scratchFolder: string) {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const privateKeyPem = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
@@ -13,7 +11,6 @@ export function productionEnvironment(databaseUrl: string, scratchFolder: string
     HOST: '127.0.0.1',
     PORT: '0',
     TRUSTED_PROXIES: '127.0.0.1',
-    SESSION_SECRET: DEV_SESSION_SECRET,
     DELETED_ACCOUNTS_FILE: join(scratchFolder, 'deleted-accounts.txt'),
     APPLE_BUNDLE_ID: 'com.example.predictions',
     APPLE_TEAM_ID: 'TEAM123456',

@@ -29,6 +29,12 @@ export async function startTestServer({
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     /** A fresh user, or a second phone when given an earlier `identityToken`. */
     signIn: (request?: Partial<SignInRequest>) => signInTo(app, request),
+    refresh: ({ accountId, refreshToken }: { accountId: string; refreshToken: string }) =>
+      app.inject({
+        method: 'POST',
+        url: '/auth/refresh',
+        body: { lastAccountId: accountId, refreshToken },
+      }),
     async stop() {
       await app.close();
       await services.pool.end();

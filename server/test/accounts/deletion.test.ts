@@ -1,0 +1,99 @@
+import { createRecordingAppleTokens } from '@predictions/dev-server/stand-ins/apple-tokens';
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+
+import { aSealedRow, aWorryRow } from '../support/rows';
+import { tablesHolding } from '../support/tables-holding';
+import { serverForThisTest, startTestServer } from '../support/test-server';
+import { aSignIn } from '../support/test-user';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+async function aDeletedUser() {
+  const user = await server.signIn();
+  await user.sync({ changes: [aWorryRow(), aSealedRow()] });
+  await user.request('DELETE', '/account');
+
+  return user;
+}
+
+test('only its id is left of a deleted account', async () => {
+  const { accountId, identityToken } = await aDeletedUser();
+
+  expect(await tablesHolding(server.database, accountId)).toEqual(['public.deleted_accounts']);
+  expect(await tablesHolding(server.database, identityToken)).toEqual([]);
+});
+
+test('every table in the catalogue follows a deleted user, unless it is listed here', async () => {
+  const { rows } = await sql<{ name: string }>`
+    with recursive following (id) as (
+      select 'users'::regclass::oid
+      union
+      select conrelid from pg_constraint join following on confrelid = following.id
+      where confdeltype in ('c', 'n') -- On delete cascade, or set null.
+    )
+    select relname as name from pg_class
+    where relkind in ('r', 'p') and relnamespace = 'public'::regnamespace
+      and oid not in (select id from following)
+    order by name
+  `.execute(server.database);
+
+  expect(rows.map(({ name }) => name)).toEqual([
+    'deleted_accounts',
+    'kysely_migration',
+    'kysely_migration_lock',
+  ]);
+});
+
+test("a deleted account's session is refused", async () => {
+  const user = await aDeletedUser();
+
+  expect((await user.request('GET', '/worries')).statusCode).toBe(401);
+});
+
+test('a refresh tells the phone that its account was deleted', async () => {
+  const response = await server.refresh(await aDeletedUser());
+
+  expect([response.statusCode, response.json().code]).toEqual([410, 'account_deleted']);
+});
+
+test("a phone that still holds a deleted account's files is told before it gets a new one", async () => {
+  const { identityToken, accountId } = await aDeletedUser();
+  const body = aSignIn({ identityToken, lastAccountId: accountId });
+
+  const response = await server.app.inject({ method: 'POST', url: '/auth/sign-in', body });
+
+  expect([response.statusCode, response.json().code]).toEqual([410, 'account_deleted']);
+  expect(await tablesHolding(server.database, identityToken)).toEqual([]);
+});
+
+test('signing in again gives an empty account', async () => {
+  const { identityToken } = await aDeletedUser();
+
+  const user = await server.signIn({ identityToken });
+
+  expect((await user.sync()).rows).toEqual([]);
+});
+
+test('a failure at Apple does not block deletion', async () => {
+  const revoke = () => Promise.reject(new Error('Apple is down.'));
+  const { signIn } = await serverForThisTest({
+    appleTokens: { ...createRecordingAppleTokens(), revoke },
+  });
+  const user = await signIn({ provider: 'apple', authorizationCode: 'code' });
+
+  expect((await user.request('DELETE', '/account')).statusCode).toBe(204);
+});
+
+test('a deletion that cannot be listed outside the database fails whole', async () => {
+  const add = () => Promise.reject(new Error('The disk is full.'));
+  const { signIn } = await serverForThisTest({ deletionList: { add } });
+  const user = await signIn();
+  await user.sync({ changes: [aWorryRow()] });
+
+  const response = await user.request('DELETE', '/account');
+
+  expect(response.statusCode).toBe(500);
+  expect((await user.sync()).rows).toHaveLength(1);
+});
