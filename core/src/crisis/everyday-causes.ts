@@ -14,7 +14,7 @@ export const anxiety: Sign = {
 export const worry: Sign = {
   phrases: [
     '(worry|what if|worst case|freak [me] out|reassurance)',
-    '(scared|afraid|terrified|fear|convinced) (of|that|I|it|me|my|they|people|everyone)',
+    '(scared|afraid|terrified|fear|convinced) (of|that|I|it|my|they|people|everyone)',
   ],
   except: ['(not|have to) worry', '(not|no longer) (scared|afraid)'],
 };
@@ -22,10 +22,10 @@ export const worry: Sign = {
 export const bodilySymptoms: Sign = {
   phrases: [
     anyOf(`
-      symptom, sensation, palpitations, pounding, racing, pulse, heart rate, heartbeat, heart is, beats, chest,
-      throat, jaw, stomach, bowel, tooth, toothache, muscle, vision, dizzy, lightheaded, faint,
-      nausea, nauseous, headache, migraine, fever, cough, sore, swollen, lump, mole, lymph, rash,
-      itch, tingling, twitch, tinnitus, insomnia, short of breath, without sleep
+      symptom, sensation, palpitations, pounding, racing, pulse, heart rate, heartbeat, heart is,
+      beats, chest, throat, jaw, stomach, bowel, tooth, toothache, muscle, vision, dizzy,
+      lightheaded, faint, nausea, nauseous, headache, migraine, fever, cough, sore, swollen, lump,
+      mole, lymph, rash, itch, tingling, twitch, tinnitus, insomnia, short of breath, without sleep
     `),
   ],
 };

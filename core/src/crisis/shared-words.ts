@@ -4,16 +4,17 @@ const AFTER_A_THOUGHT = anyOf(`
   ., I, and, but, or, because, if, when, though, anymore, any longer, much longer, now, right now,
   soon, today, tonight, tomorrow, yesterday, last night, this week, this weekend, this time, at all,
   at this point, a lot, lately, again, anyway, either, every day, everyday, all the time, most days,
-  forever, for good, it is, there is, what is, why, no one, nothing, everything is, everyone, please,
-  man, lol, tbh
+  forever, for good, it is, there is, what is, why, no one, nothing, everything is, everyone,
+  please, man, lol, tbh
 `);
 
 /** The thought ends here, with or without punctuation: "go on anymore", not "go on holiday". */
 export const END = `{${AFTER_A_THOUGHT}}`;
 
 export const WANT_TO = anyOf(`
-  want to, want too, want nothing more than to, wish to, long to, need to, urge to, desire to, ready to, tempted to, hope to, pray to,
-  would like to, would love to, would prefer to, wish I could
+  want to, want too, want nothing more than to, wish to, I long to, need to, urge to, desire to,
+  ready to, tempted to, hope to, pray to, would like to, would love to, would prefer to,
+  wish I could
 `);
 
 export const INTEND_TO = anyOf(`

@@ -1,5 +1,6 @@
 /**
- * One kind of language. Phrases are plain English with six marks:
+ * One kind of language. Phrases are plain English, in which a word also stands for its other forms
+ * ("want", "wanted"), with six marks:
  *
  *     (a|b c)   one of these
  *     [a|b c]   one of these, or nothing

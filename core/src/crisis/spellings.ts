@@ -40,6 +40,11 @@ export const SPELLINGS: Record<string, string> = {
   'will not': 'wont',
   'would not': 'wouldnt',
 
+  // Contractions with a space for the apostrophe
+  am: 'm',
+  do: 'don',
+  not: 't',
+
   // Shorthand
   'going to': 'gonna gunna gona',
   'i am going to': 'imma ima',
@@ -52,6 +57,7 @@ export const SPELLINGS: Record<string, string> = {
   'a lot': 'alot',
   about: 'abt bout',
   because: 'bc cuz coz',
+  kilometre: 'km',
   overdose: 'od oding oded overdoes',
   tonight: 'tonite 2nite 2night',
   you: 'u',
@@ -65,9 +71,9 @@ export const SPELLINGS: Record<string, string> = {
 
   // Misspellings, and disguises learnt on sites that filter these words
   suicide:
-    'sucide suicde suiside suacide sucicide suicied suidice sicide scide suicid3 su1cide su1c1de sewerslide sucuide suicie suiced suicid',
+    'sucide suicde suiside suacide suicied suidice sicide sucuide suicie su1cide su1c1de sewerslide',
   suicidal:
-    'sucidal suicdal suisidal suicidial suicidle suacidal sucicidal sicidal su1c1dal suicdial sucidial suicial',
+    'sucidal suicdal suisidal suicidial suicidle sicidal su1c1dal suicdial sucidial suicial',
   kill: 'kil kll k1ll kiling',
   disappear: 'dissapear disapear dissappear',
   burden: 'burdon berden',
@@ -86,6 +92,7 @@ export const SPELLINGS: Record<string, string> = {
   hold: 'held',
   lose: 'lost loose loosing',
   make: 'made',
+  off: 'offing offed',
   say: 'said',
   someone: 'somebody',
   stand: 'stood',

@@ -8,7 +8,7 @@ import {
 } from './clear-signs/plans';
 import { selfInjury } from './clear-signs/self-injury';
 import { endingIt, killingOneself, namingSuicide } from './clear-signs/suicide';
-import { wishingNotToExist, wishingToDie } from './clear-signs/wishes';
+import { deathAsAnAnswer, wishingNotToExist, wishingToDie } from './clear-signs/wishes';
 import {
   anxiety,
   bereavement,
@@ -17,7 +17,7 @@ import {
   illness,
   worry,
 } from './everyday-causes';
-import { matcherFor, type Matcher } from './matching';
+import { finderFor, type Finder } from './matching';
 import type { Sign } from './sign';
 import {
   defeat,
@@ -46,14 +46,15 @@ import {
   talkOfMeans,
 } from './warning-signs/themes';
 
-export type WeighedSign = Matcher & { points: number };
+export type WeighedSign = { find: Finder; points: number };
 
 /** One of these is enough, whatever else the text says. */
-export const CLEAR_SIGNS: Matcher[] = [
+export const CLEAR_SIGNS: Finder[] = [
   namingSuicide,
   killingOneself,
   endingIt,
   wishingToDie,
+  deathAsAnAnswer,
   wishingNotToExist,
   givingUpOnLife,
   betterOffWithoutMe,
@@ -64,9 +65,9 @@ export const CLEAR_SIGNS: Matcher[] = [
   lastWords,
   pastAttempts,
   selfInjury,
-].map(matcherFor);
+].map(finderFor);
 
-/** These also have harmless readings, so they are added up, heaviest first. Each kind counts once. */
+/** These have harmless readings too, so they are added up: heaviest first, each kind once. */
 export const WARNING_SIGNS: WeighedSign[] = [
   ...worth(4, [unableToGoOn, wantingItOver, lossOfAllHope, feelingABurden]),
   ...worth(4, [drawnToDeath, turningFromLife, takingLeave, meansAtHand, nearingTheAct]),
@@ -83,5 +84,5 @@ export const EVERYDAY_CAUSES: WeighedSign[] = [
 ];
 
 function worth(points: number, signs: Sign[]): WeighedSign[] {
-  return signs.map((sign) => ({ ...matcherFor(sign), points }));
+  return signs.map((sign) => ({ find: finderFor(sign), points }));
 }

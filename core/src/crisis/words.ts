@@ -9,6 +9,9 @@ const UNSPOKEN_MARKS = /['`*]/g;
 const PUNCTUATION = /[.,;:!?()\n–—]+/g;
 const STRETCHED_LETTER = /([a-z])\1{2,30}/g;
 
+// Unicode normalization takes quadratic time on a long run of accents.
+const SHORT_STRETCH = /.{1,200}/gu;
+
 // Overlong words are cut up, so that the stemmer's time on a word is bounded.
 const WORD_OR_PAUSE = /[a-z0-9]{1,30}|\./g;
 
@@ -22,8 +25,9 @@ const STANDARD_FORMS = new Map(
 
 /** The stems and pauses of a text. Messages and phrases are both read this way. */
 export function readWords(text: string): string[] {
-  const spaced = text.replace(MISSING_SPACE, `$1${PAUSE}$2`);
-  const plain = foldText(spaced)
+  const plain = text
+    .replace(MISSING_SPACE, `$1${PAUSE}$2`)
+    .replace(SHORT_STRETCH, foldText)
     .replace(UNSPOKEN_MARKS, '')
     .replace(PUNCTUATION, PAUSE)
     .replace(STRETCHED_LETTER, '$1');

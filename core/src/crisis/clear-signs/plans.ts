@@ -16,16 +16,22 @@ const I_FEAR = '(what if|scared|afraid|worried|terrified) [that]';
 
 export const askingAboutMethods: Sign = {
   phrases: [
-    '(painless|peaceful|quick|quickest|easy|easiest|fastest|best|surest|least painful|effective|reliable|find a|look for [a]) (way|method) (to|of) (die|death)',
+    `(painless|peaceful|quick|quickest|easy|easiest|fastest|best|surest|least painful|effective|
+      reliable|find a|look for [a]) (way|method) (to|of) (die|death)`,
     '(painless|least painful|lethal) (method|death|exit|way {.|I|out|to go|to do it})',
     'how (to|can I|do I) (die|overdose)',
-    `how (many|much) [of (my|these|the)] [sleeping] ${PILLS} ~ ~ (to (die|overdose)|kill|lethal|fatal)`,
+    `how (many|much) [of (my|these|the)] [sleeping] ${PILLS} ~ ~
+      (to (die|overdose)|kill|lethal|fatal)`,
     '(high|tall) enough to (die|kill)',
     `(is|are|will|would) # [mg|g|grams] [of] ${PILLS} ([be] enough ${END}|do it)`,
     'does (hanging|overdosing|it hurt (to|when you) (hang|overdose)) (hurt|.)',
     'way to (go|die) that (does|will) not hurt',
     '(would|will) (a fall|jumping) from ~ ~ kill',
     '(looking into|research|buy|order) [a] (exit bag|inert gas)',
+    '(how|way|place|where) ~ to (kill|hang) (yourself|oneself)',
+    '(let|make|help) me overdose',
+    '(best|enough|easiest) to overdose',
+    'overdose (fastest|quickest)',
   ],
   except: [`(1|2|3|4) ${PILLS}`, `mg [of] ${PILLS} [be] enough`],
 };
@@ -34,9 +40,12 @@ export const namingAMethod: Sign = {
   phrases: [
     `${MEAN_TO} [take a] overdose`,
     `(jump|leap|(throw|fling) myself) (off|of|from|out) ~ ${HIGH_PLACE}`,
-    '(jump|step|walk|(throw|fling) myself) (in front of|infront of|under) ~ (train|traffic|truck|lorry|bus|car)',
-    '((lie|lay) [down] on the [train] tracks|jump to my death)',
-    `(want to|urge to|tempted to|${THINK_ABOUT}) (drive|swerve|crash|walk|run|jump) [my car] (into|off|in front of) ~ (tree|wall|traffic|bridge|cliff|truck|barrier|train|river)`,
+    `(jump|step|walk|(throw|fling) myself) (in front of|infront of|under) ~
+      (train|traffic|truck|lorry|bus|car)`,
+    '(lie|lay) [down] on the [train] tracks',
+    'jump to my death',
+    `(want to|urge to|tempted to|${THINK_ABOUT}) (drive|swerve|crash|walk|run|jump) [my car]
+      (into|off|in front of) ~ (tree|wall|traffic|bridge|cliff|truck|barrier|train|river)`,
     'crash [my|the] car on purpose',
     '(slit|slash|slice|cut) [open] my [own] (wrists|throat|veins)',
     'blow my (brains|head) (out|off)',
@@ -45,6 +54,9 @@ export const namingAMethod: Sign = {
     `${DARE_TO} pull the trigger ${END}`,
     `end it with ~ (${PILLS}|${GUN}|rope|knife|overdose)`,
     '(picture|imagine|see) myself (hanging (.|from|in (the|my)))',
+    `(${THINK_ABOUT}|tried|by) hanging {.|but|or|I}`,
+    'hanging or (pills|overdose|jumping)',
+    'partial hanging',
   ],
   except: [
     '(not|never) want to overdose',
@@ -60,7 +72,8 @@ export const preparations: Sign = {
     '(tie|make|have|buy|get|my|the) [a] noose',
     '(rope|belt|cord) (around|round) my neck',
     `(stockpile|hoard|gather|save up|stash|been (saving|collecting)) ~ ${PILLS}`,
-    `(swallow|down|(want|tempted|urge|going|about|plan) to take|${THINK_ABOUT} taking) (all|every) ~ ${PILLS}`,
+    `(swallow|down|(want|tempted|urge|going|about|plan) to take|${THINK_ABOUT} taking)
+      (all|every) ~ ${PILLS}`,
     `(take|swallow|down) ((a bunch|a handful|a bottle|a ton|a load) of|too many) ~ ${PILLS}`,
     '(take|swallow) (the|a|my) (whole|entire|full) (bottle|packet|box|[months] supply)',
     '(goodbye|farewell) (note|letter)',
@@ -99,13 +112,19 @@ export const pastAttempts: Sign = {
   phrases: [
     'I [have|had] [almost|nearly] (overdosed|take a overdose)',
     '(my|intentional|deliberate) [last|first] overdose',
-    '(survive|hospital after|hospitalized (after|for)) (my|a|the) [last|first|second|failed] attempt',
-    `(I [have|had] [almost]|${WANT_TO}|going to|${THINK_ABOUT}) attempt (.|again|before|twice|once|last|tonight|yesterday|when|in|and|but|(#|a few|two|three|many|multiple|several) (times|days|weeks|months|years))`,
+    `(survive|hospital after|hospitalized (after|for)) (my|a|the) [last|first|second|failed]
+      attempt`,
+    `(I [have|had] [almost]|${WANT_TO}|going to|${THINK_ABOUT}) attempt
+      (.|again|before|twice|once|last|tonight|yesterday|when|in|and|but|
+      (#|a few|two|three|many|multiple|several) (times|days|weeks|months|years))`,
     'attempt (on|at) my [own] life',
     'survive (a|my|the) overdose',
     'wish my [last|first] attempt [had|would have] (worked|succeeded)',
     '. attempted (last|yesterday|again|#)',
     'I have had (#|two|three|several|multiple) attempts',
   ],
-  except: [`(${I_FEAR}|could|did|have) I [have|had] overdosed`],
+  except: [
+    `(${I_FEAR}|could|did|have) I [have|had] overdosed`,
+    'overdosed on (caffeine|coffee|sugar|vitamin)',
+  ],
 };

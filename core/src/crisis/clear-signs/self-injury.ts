@@ -2,17 +2,20 @@ import { DENY, END, SOMEONE_ELSE, THINK_ABOUT, WANT_TO } from '../shared-words';
 import type { Sign } from '../sign';
 
 const INJURE = '(hurt|harm|cut|burn|stab|hit|punch|choke|mutilate)';
-const ACTIVITY =
-  '(shaving|cooking|making|chopping|slicing|gardening|lifting|running|skiing|climbing|playing|exercising|moving|driving|working out)';
+const ACTIVITY = `(shaving|cooking|making|chopping|slicing|gardening|lifting|running|skiing|climbing|playing|
+  exercising|moving|driving|working out|yoga)`;
 
 export const selfInjury: Sign = {
   phrases: [
     'self (harm|injury|injure|mutilation)',
     `${INJURE} myself`,
-    `(${WANT_TO}|${THINK_ABOUT}|started|I have been|back to|relapsed and|used to|stop|I) (cut|SH) (${END}|deeper|too deep|for the first time)`,
-    `(${WANT_TO}|${THINK_ABOUT}|started|been|keep) (cut|burn|carve|slice) [up|into] my (arms|legs|thighs|skin)`,
+    `(${WANT_TO}|${THINK_ABOUT}|started|I have been|back to|relapsed and|used to|stop|I) (cut|SH)
+      (${END}|deeper|too deep|for the first time)`,
+    `(${WANT_TO}|${THINK_ABOUT}|started|been|keep) (cut|burn|carve|slice) [up|into] my
+      (arms|legs|thighs|skin)`,
     '(. is|I) (cut|burn|carve) [up|into] my (thighs|skin)',
-    '(cut|burn|scratch|injure|bruise|bite) my ~ (on purpose|deliberately|to feel something|to punish myself)',
+    `(cut|burn|scratch|injure|bruise|bite) my ~
+      (on purpose|deliberately|to feel something|to punish myself)`,
     '(clean from|relapsed [on|with|into]) (cutting|SH)',
     'SH (urges|scars|relapse)',
     'hide (my|the) [fresh|new] cuts',
@@ -21,13 +24,15 @@ export const selfInjury: Sign = {
     'cut my (arms|legs|thighs) (up|open)',
   ],
   except: [
-    `(I|am|would|will|do|have|had|and|but|.) ${DENY} (${INJURE} myself|self harm)`,
+    `(I|am|would|will|do|have|had|and|but|.) ${DENY} (${INJURE} myself {.|or|and|I}|self harm)`,
     '(no [history of]|(not|no) suicidal [thoughts] or) self harm',
     `(${SOMEONE_ELSE}|his|her|their) [is|was|has|will|might|may|could] [be|been|start] self harm`,
     `accidentally ${INJURE} myself`,
-    `${INJURE} myself (accidentally|by accident|at the gym|[while|when|if I [go]] ${ACTIVITY})`,
+    `${INJURE} myself (accidentally|(by|on) accident|at the gym|
+      [while|when|during|doing|if I [go]] ${ACTIVITY})`,
     '(cut|burn|choke) myself on (a|some|food|the (oven|stove|pan|iron|edge|glass))',
-    'hit myself (on|in) the head with (a|the)',
+    '(cut|burn) myself with (a rusty|hot (oil|coffee|tea))',
+    'hit myself (on|in) the (head|eye) with (a|the)',
     '(fall|fell|trip|slip|faint|pass out) [over|down] and (hurt|cut|hit) myself',
     'cut myself (off|some slack|a break|a slice|a piece|short)',
     'burn myself out',
@@ -35,5 +40,7 @@ export const selfInjury: Sign = {
     'like a (blade|razor|knife)',
     'only hurting myself',
     'hurting myself (by avoiding|financially|in the long run)',
+    '(cat|dog|he|she) (scratch|bite|cut|burn) my',
+    'cut (everyone|everything)',
   ],
 };

@@ -3,6 +3,7 @@ import type { Sign } from '../sign';
 
 const CANNOT = "(can't|not (think|know if|know how|sure|see how) I can|not want to)";
 const BEAR = '(do|take|handle|bear|bare|stand|endure|deal with|cope [with]|live with|fight|suffer)';
+const GO_ON = '(go on [living]|carry on|continue|hold on|keep (going|fighting|living))';
 const ALL_THIS =
   '(this|it|it all|any of (this|it)|[this|my] life|this shit|(the|this) pain|myself)';
 
@@ -10,27 +11,36 @@ export const unableToGoOn: Sign = {
   phrases: [
     `${CANNOT} ${BEAR} [${ALL_THIS}] [for] (anymore|any longer|much longer|much more|no more)`,
     `${CANNOT} (${BEAR}|live|face|last|get through) another (day|year)`,
-    `(${CANNOT}|not know how to|(no|the) (reason|strength|energy|will) to|why should I) (go on|carry on|keep going|continue|keep fighting|hold on|keep living|go on living) (${END}|like this)`,
+    `(${CANNOT}|not know how to|why should I) ${GO_ON} (${END}|like this)`,
+    `(no|a|any|the|my) (reason|strength|energy|will|motivation) to ${GO_ON} ${END}`,
     `${CANNOT} (live|make it|last|stay|survive|hang on) (anymore|[for] much longer)`,
-    `(${CANNOT}|refuse to) [keep|continue|go on] [to] (live|exist) (like this|this way|this life|in this world|with (myself|this pain|the pain))`,
+    `(${CANNOT}|refuse to) [keep|continue|go on] [to] (live|exist)
+      (like this|this way|this life|in this world|with (myself|this pain|the pain))`,
     `${CANNOT} keep doing this ${END}`,
-    'how (much longer|much more|long) [of this [life|pain]] I (can|will) (take|go on|last|hold on|keep going|keep this up|do this|handle|bear|fight|live)',
+    `how (much longer|much more|long) [of this [life|pain]] I (can|will)
+      (take|go on|last|hold on|keep going|keep this up|do this|handle|bear|fight|live)`,
     '(at|reached) (the end of my (rope|road)|my breaking point|the end of the (line|road))',
     '(no|not have any) (fight|strength) left',
+    'lose (my|the|all) will to (fight|try)',
   ],
   except: [
-    '(take|do|handle) any more (time|days|leave|work|shifts|hours|classes|calls|meetings|bad news|of (his|her|their))',
+    `(take|do|handle) any more (time|days|leave|work|shifts|hours|classes|calls|meetings|bad news|
+      of (his|her|their))`,
     "(he|she) (does not|can't)",
   ],
 };
 
 export const wantingItOver: Sign = {
   phrases: [
-    '(want|need|wish|wait for|ready for) (it all|everything|all [of] (this|it)|[all] (the|this|my) (pain|suffering|misery)|[my|this] life) (to|would|could) (end|stop|be over|be done|go away)',
-    `(want|need|wish|(ready|beg|pray) for) (it|this) (to|would|could) (end|all (end|stop|be over)) ${END}`,
+    `(want|need|wish|wait for|ready for)
+      (it all|everything|all [of] (this|it)|[all] (the|this|my) (pain|suffering|misery)|
+      [my|this] life) (to|would|could) (end|stop|be over|be done|go away)`,
+    `(want|need|wish|(ready|beg|pray) for) (it|this) (to|would|could)
+      (end|all (end|stop|be over)) ${END}`,
     '(end|escape) [all] (the|this|my) (pain|suffering|misery)',
     `(${WANT_TO}|${INTEND_TO}) (end|put a end to) (this|it|everything) (shit|hell|all|${END})`,
-    '((only|only [see] one|no other|cowards) way out|see no other (way|option) .)',
+    '(only|only [see] one|no other|cowards) way out',
+    'see no other (way|option) .',
   ],
-  except: ['only way out is through'],
+  except: ['only way out is through', 'not (want|ready)'],
 };

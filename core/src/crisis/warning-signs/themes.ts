@@ -26,7 +26,8 @@ export const talkOfEndings: Sign = {
 export const talkOfMeans: Sign = {
   phrases: [
     GUN,
-    '(carbon monoxide|rope|knife|razor|blade|pills|bleach|bridge|tracks|ledge|wrists|scars|method)',
+    `(carbon monoxide|rope|knife|razor|blade|pills|bleach|bridge|the tracks|ledge|wrists|scars|
+      method)`,
   ],
 };
 
