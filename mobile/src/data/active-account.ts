@@ -37,7 +37,7 @@ export async function reopenActiveAccount(
   local: LocalValues,
 ): Promise<ActiveAccount> {
   const state = createStore<PhoneState>(() => ({ account: null }));
-  const onAccountDeleted = singleFlight(startAfresh);
+  const onAccountDeleted = singleFlight(learnOfDeletion);
   let active: OpenAccount | null = null;
 
   function open(owner: string): Promise<OpenAccount> {
@@ -65,8 +65,7 @@ export async function reopenActiveAccount(
     } catch (error) {
       if (!isAccountDeleted(error)) throw error;
 
-      await wipe(opened);
-      opened = await open(attempt.owner);
+      opened = await startAfresh(opened);
       await opened.session.begin(attempt);
     }
 
@@ -97,16 +96,23 @@ export async function reopenActiveAccount(
   }
 
   /** Someone who signed in offline meant to start a new account, and keeps what they wrote since. */
-  async function startAfresh(deleted: OpenAccount): Promise<void> {
-    const attempt = deleted.session.postponed();
-    await wipe(deleted);
-    if (!attempt) return;
-
+  async function startAfresh(deleted: OpenAccount): Promise<OpenAccount> {
+    const since = deleted.session.unconfirmedSince() ?? Infinity;
     const writtenSince = Array.from(deleted.entries.pending).filter(
-      (entry) => entry.updatedAt >= attempt.startedAt && !hasCiphertext(entry),
+      (entry) => entry.updatedAt >= since && !hasCiphertext(entry),
     );
-    const fresh = await open(attempt.owner);
+
+    await wipe(deleted);
+    const fresh = await open(deleted.owner);
     fresh.entries.write(writtenSince);
+    return fresh;
+  }
+
+  async function learnOfDeletion(deleted: OpenAccount): Promise<void> {
+    const attempt = deleted.session.postponed();
+    if (!attempt) return wipe(deleted);
+
+    const fresh = await startAfresh(deleted);
     await fresh.session.postpone(attempt);
     activate(fresh);
   }

@@ -99,8 +99,11 @@ export async function openAccount(
       }
     },
     async putAway() {
+      // A session that is gone can mean a restored server, which lacks what was once synced.
+      const isSafeToErase = tokens.get() !== null && isAllOnServer(entries);
+      if (isSafeToErase) journalFile.erase();
+
       await session.forget().catch(monitoring.report);
-      if (isAllOnServer(entries)) journalFile.erase();
     },
     // The values go last. They name the deleted account, so a wipe that is cut short is repeated.
     async wipe() {

@@ -63,5 +63,8 @@ async function signInWithGoogle(
   if (isCancelledResponse(response)) return null;
   if (!isSuccessResponse(response)) throw new Error(`Google sign-in ended in ${response.type}.`);
 
+  // Until it is signed out, the library stores the person's name, address and token.
+  await GoogleOneTapSignIn.signOut();
+
   return { subject: response.data.user.id, identityToken: response.data.idToken };
 }

@@ -7,6 +7,9 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
 /** AES-256-GCM under one key. `context` is authenticated, but is not part of the result. */
 export interface Cipher {
   /** Returns a fresh 12-byte nonce, the ciphertext and the 16-byte tag, in that order. */
@@ -31,12 +34,21 @@ export const cryptography: Cryptography = {
 
     return {
       async encrypt(plaintext, context) {
-        const sealed = await aesEncryptAsync(plaintext, key, { additionalData: context });
+        const sealed = await aesEncryptAsync(plaintext, key, {
+          nonce: { length: NONCE_BYTES },
+          tagLength: TAG_BYTES,
+          additionalData: context,
+        });
 
         return sealed.combined();
       },
-      decrypt: async (sealed, context) =>
-        aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData: context }),
+      async decrypt(sealed, context) {
+        const parts = AESSealedData.fromCombined(sealed);
+        const plaintext = await aesDecryptAsync(parts, key, { additionalData: context });
+
+        // Android returns its whole output buffer, which Java allows to be longer than the text.
+        return plaintext.subarray(0, sealed.length - NONCE_BYTES - TAG_BYTES);
+      },
     };
   },
 };

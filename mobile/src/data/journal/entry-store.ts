@@ -1,14 +1,22 @@
-import type { RecordKind } from '@predictions/core';
+import type { RecordKind, SealedRecords, Worry } from '@predictions/core';
 
 import type { StorageFile } from '../../device/storage';
 import type { ErrorReporter } from '../services';
 import { type Entry, hasCiphertext } from './entry';
-import { ENTRY_KEY_PREFIX, entryKey, formatEntry, parseEntry } from './entry-format';
+import { entryKey, formatEntry } from './entry-format';
+import { readEntries } from './read-entries';
+import { createShelf, type Shelf } from './shelf';
+
+interface Records extends SealedRecords {
+  worry: Worry;
+}
 
 /** The journal file's entries, held in memory. The journal and sync both work through it. */
 export interface EntryStore {
   get(kind: RecordKind, id: string): Entry | undefined;
-  ofKind(kind: RecordKind): Entry[];
+  all(): Entry[];
+  /** The records that can be read. It is the same list until one of them changes. */
+  records<Kind extends RecordKind>(kind: Kind): Records[Kind][];
   pending: ReadonlySet<Entry>;
   refused: ReadonlySet<Entry>;
   withCiphertext: ReadonlySet<Entry>;
@@ -20,21 +28,25 @@ export interface EntryStore {
 }
 
 export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): EntryStore {
-  const byKind: Record<RecordKind, Map<string, Entry>> = {
-    worry: new Map(),
-    exerciseSession: new Map(),
-    programDay: new Map(),
-    chatMessage: new Map(),
-    milestone: new Map(),
-  };
   const pending = new Set<Entry>();
   const refused = new Set<Entry>();
   const withCiphertext = new Set<Entry>();
-  const unreadable = new Set<string>();
   const listeners: ((written: Entry[]) => void)[] = [];
 
-  function remember(entry: Entry): void {
-    byKind[entry.kind].set(entry.id, entry);
+  const { byKind, unreadable } = readEntries(file, addToGroups);
+  const shelves: Record<RecordKind, Shelf> = {
+    worry: createShelf(byKind.worry),
+    exerciseSession: createShelf(byKind.exerciseSession),
+    programDay: createShelf(byKind.programDay),
+    chatMessage: createShelf(byKind.chatMessage),
+    milestone: createShelf(byKind.milestone),
+  };
+
+  if (unreadable.size > 0) {
+    monitoring.report(new Error(`Stored records that cannot be read: ${unreadable.size}.`));
+  }
+
+  function addToGroups(entry: Entry): void {
     if (entry.sync === 'pending') pending.add(entry);
     if (entry.sync === 'refused') refused.add(entry);
     if (hasCiphertext(entry)) withCiphertext.add(entry);
@@ -43,30 +55,21 @@ export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): En
   function replace(entry: Entry): void {
     const key = entryKey(entry.kind, entry.id);
     // Text that cannot be parsed may still hold someone's words, so it is never written over.
-    if (unreadable.has(key)) file.set(`unreadable/${key}`, file.get(key) ?? '');
+    if (unreadable.has(key)) file.set(`unreadable/${key}`, JSON.stringify(file.get(key) ?? ''));
     file.set(key, formatEntry(entry));
     unreadable.delete(key);
 
-    const previous = byKind[entry.kind].get(entry.id);
+    const previous = shelves[entry.kind].get(entry.id);
     if (previous) [pending, refused, withCiphertext].forEach((group) => group.delete(previous));
-    remember(entry);
-  }
-
-  file.keys().forEach((key) => {
-    if (!key.startsWith(ENTRY_KEY_PREFIX)) return;
-
-    const entry = parseEntry(file.get(key) ?? '');
-    if (entry) remember(entry);
-    else unreadable.add(key);
-  });
-
-  if (unreadable.size > 0) {
-    monitoring.report(new Error(`Stored records that cannot be read: ${unreadable.size}.`));
+    shelves[entry.kind].put(entry);
+    addToGroups(entry);
   }
 
   return {
-    get: (kind, id) => byKind[kind].get(id),
-    ofKind: (kind) => Array.from(byKind[kind].values()),
+    get: (kind, id) => shelves[kind].get(id),
+    all: () => Object.values(shelves).flatMap((shelf) => shelf.entries),
+    // A shelf holds one kind of entry, and an entry's kind says which type its record has.
+    records: <Kind extends RecordKind>(kind: Kind) => shelves[kind].records() as Records[Kind][],
     pending,
     refused,
     withCiphertext,

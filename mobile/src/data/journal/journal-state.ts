@@ -1,11 +1,11 @@
-import type { RecordKind, SealedKind, SealedRecords, Worry } from '@predictions/core';
-import { shallow } from 'zustand/vanilla/shallow';
+import type { SealedKind, SealedRecords, Worry } from '@predictions/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { type Entry, isUnopened } from './entry';
+import { isUnopened } from './entry';
 import type { EntryStore } from './entry-store';
 
-/** The lists are in no particular order. Each keeps its identity until its kind of record changes. */
+/** The lists are in no particular order. Each keeps its identity until one of its records changes. */
 export interface JournalState {
   worries: Worry[];
   records: { [Kind in SealedKind]: SealedRecords[Kind][] };
@@ -15,64 +15,30 @@ export interface JournalState {
   unreadable: number;
 }
 
-interface Records extends SealedRecords {
-  worry: Worry;
-}
-
 /** What the screens see of the entries. */
 export function createJournalState(entries: EntryStore): StoreApi<JournalState> {
-  const worries = followKind(entries, 'worry');
-  const exerciseSessions = followKind(entries, 'exerciseSession');
-  const programDays = followKind(entries, 'programDay');
-  const chatMessages = followKind(entries, 'chatMessage');
-  const milestones = followKind(entries, 'milestone');
+  const state = createStore(() => snapshotOf(entries));
 
-  function snapshot(previous?: JournalState): JournalState {
-    const records = {
-      exerciseSession: exerciseSessions(),
-      programDay: programDays(),
-      chatMessage: chatMessages(),
-      milestone: milestones(),
-    };
-
-    return {
-      worries: worries(),
-      records: previous && shallow(previous.records, records) ? previous.records : records,
-      unopened: Array.from(entries.withCiphertext).filter(isUnopened).length,
-      unreadable: entries.unreadable.size,
-    };
-  }
-
-  const state = createStore(() => snapshot());
   entries.onWrite(() => {
-    const next = snapshot(state.getState());
+    const next = snapshotOf(entries, state.getState());
     if (!shallow(next, state.getState())) state.setState(next);
   });
 
   return state;
 }
 
-/** Keeps the list of one kind's readable records up to date, from only the entries written. */
-function followKind<Kind extends RecordKind>(
-  entries: EntryStore,
-  kind: Kind,
-): () => Records[Kind][] {
-  const byId = new Map<string, Entry['record']>();
+function snapshotOf(entries: EntryStore, previous?: JournalState): JournalState {
+  const records = {
+    exerciseSession: entries.records('exerciseSession'),
+    programDay: entries.records('programDay'),
+    chatMessage: entries.records('chatMessage'),
+    milestone: entries.records('milestone'),
+  };
 
-  function apply(changed: Entry[]): Records[Kind][] {
-    changed.forEach(({ id, record }) => (record ? byId.set(id, record) : byId.delete(id)));
-
-    // An entry's kind says which type its record has.
-    return Array.from(byId.values()) as Records[Kind][];
-  }
-
-  let list = apply(entries.ofKind(kind));
-  entries.onWrite((written) => {
-    const changed = written.filter(
-      (entry) => entry.kind === kind && entry.record !== (byId.get(entry.id) ?? null),
-    );
-    if (changed.length > 0) list = apply(changed);
-  });
-
-  return () => list;
+  return {
+    worries: entries.records('worry'),
+    records: previous && shallow(previous.records, records) ? previous.records : records,
+    unopened: Array.from(entries.withCiphertext).filter(isUnopened).length,
+    unreadable: entries.unreadable.size,
+  };
 }

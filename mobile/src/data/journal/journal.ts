@@ -15,7 +15,7 @@ import { createJournalState, type JournalState } from './journal-state';
 import { type JournalRecord, mergeRecords, type MergeResult } from './merge';
 import { createWorryActions, type WorryActions } from './worry-actions';
 
-/** Program days and milestones have fixed ids, so deleting one would block it for good. */
+/** The server refuses to delete program days and milestones. */
 type DeletableKind = Exclude<SealedKind, 'programDay' | 'milestone'>;
 
 /** Everything that the person has made. Writes are synchronous, and throw when storage fails. */

@@ -51,12 +51,17 @@ export function createCurrentKey(
     return get() ? 'ready' : 'missing';
   }
 
+  function publishStatus(): void {
+    const status = currentStatus();
+    if (status !== state.getState().status) state.setState({ status });
+  }
+
   async function adopt(keyId: string | null): Promise<void> {
     if (keyId !== null) await keyring.find(keyId);
 
     if (keyId !== id()) local.set(CURRENT_KEY_ID, keyId);
     if (keyId === local.get(UNCLAIMED_KEY_ID)) local.remove(UNCLAIMED_KEY_ID);
-    if (currentStatus() !== state.getState().status) state.setState({ status: currentStatus() });
+    publishStatus();
   }
 
   /** It is stored before it is claimed, so that a lost reply cannot lose the account's key. */
@@ -80,6 +85,8 @@ export function createCurrentKey(
 
     await adopt(winner.keyId);
   }
+
+  keyring.onAdd(publishStatus);
 
   return {
     state,

@@ -25,6 +25,7 @@ export interface Keyring {
   /** Looks in the keychains too: one outlives a reinstall, and the other reaches a new iPhone. */
   find(keyId: string): Promise<AccountKey | null>;
   add(secret: Uint8Array): Promise<AccountKey>;
+  onAdd(listener: () => void): void;
   /** Removes every secret, from iCloud Keychain too. */
   destroy(): Promise<void>;
 }
@@ -36,6 +37,7 @@ export async function openKeyring(
   local: LocalValues,
 ): Promise<Keyring> {
   const keys = new Map<string, AccountKey>();
+  const listeners: (() => void)[] = [];
   const nameOf = (keyId: string): string => `secret.${owner}.${keyId}`;
 
   async function keyOf(secret: Uint8Array): Promise<AccountKey> {
@@ -53,6 +55,7 @@ export async function openKeyring(
     await copyToCloud(key).catch(monitoring.report);
 
     keys.set(key.id, key);
+    listeners.forEach((listener) => listener());
     return key;
   }
 
@@ -82,6 +85,7 @@ export async function openKeyring(
     all: () => Array.from(keys.values()),
     find: async (keyId) => keys.get(keyId) ?? findInKeychains(keyId),
     add,
+    onAdd: (listener) => listeners.push(listener),
     async destroy() {
       keys.clear();
 

@@ -47,9 +47,8 @@ export function createKeys({ currentKey, keyring, entries, opener, sync }: KeysP
       const secret = parseRecoveryCode(text);
       if (!secret || !belongsToAccount(keyIdOf(secret))) return false;
 
-      const key = await keyring.add(secret);
+      await keyring.add(secret);
       await opener.openStored();
-      if (key.id === currentKey.id()) await currentKey.follow(key.id);
 
       void sync.run();
       return true;

@@ -5,32 +5,15 @@ import {
   type SignInRequest,
   signInResponseSchema,
 } from '@predictions/core';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isAccountDeleted, isTemporary, RefusedError } from '../api/errors';
 import type { Http } from '../api/http';
-import type { LocalValue, LocalValues } from '../local-values';
+import type { LocalValues } from '../local-values';
 import { singleFlight } from '../single-flight';
-import { type SignInAttempt, signInAttemptSchema } from './sign-in-attempt';
+import type { SignInAttempt } from './sign-in-attempt';
+import { LAST_ACCOUNT_ID, POSTPONED, UNCONFIRMED } from './stored-values';
 import type { TokenStore } from './token-store';
-
-const POSTPONED: LocalValue<SignInAttempt | null> = {
-  key: 'session.postponed',
-  schema: signInAttemptSchema.nullable(),
-  fallback: null,
-};
-const LAST_ACCOUNT_ID: LocalValue<string | undefined> = {
-  key: 'session.last-account-id',
-  schema: z.uuid(),
-  fallback: undefined,
-};
-/** Outlives a postponed sign-in whose identity token expired before the server saw it. */
-const UNSENT_INVITE_CODE: LocalValue<string | undefined> = {
-  key: 'session.unsent-invite-code',
-  schema: z.string(),
-  fallback: undefined,
-};
 
 export interface SessionState {
   /** It is "connecting" while the server's half of sign-in is still being retried. */
@@ -47,6 +30,8 @@ export interface Session {
   /** Leaves the server's half of sign-in to the next request. */
   postpone(attempt: SignInAttempt): Promise<void>;
   postponed(): SignInAttempt | null;
+  /** When the person signed in, if the server has yet to hear of it. */
+  unconfirmedSince(): number | undefined;
   /** Gets new tokens, by refreshing or by finishing a postponed sign-in. */
   renew(): Promise<SessionTokens>;
   /** Removes everything that could reach the server as this person. */
@@ -69,7 +54,7 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
   async function signIn({ request }: SignInAttempt): Promise<SessionTokens> {
     const body: SignInRequest = {
       ...request,
-      inviteCode: request.inviteCode ?? local.get(UNSENT_INVITE_CODE),
+      inviteCode: request.inviteCode ?? local.get(UNCONFIRMED).inviteCode,
       lastAccountId: local.get(LAST_ACCOUNT_ID),
     };
     const answer = await http.send({ method: 'POST', path: '/auth/sign-in', body });
@@ -78,7 +63,7 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
     local.set(LAST_ACCOUNT_ID, issued.accountId);
     await tokens.save(issued);
     local.remove(POSTPONED);
-    local.remove(UNSENT_INVITE_CODE);
+    local.remove(UNCONFIRMED);
     state.setState({ status: 'connected', accountId: issued.accountId, invite });
     return issued;
   }
@@ -93,8 +78,10 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
   }
 
   async function postpone(attempt: SignInAttempt): Promise<void> {
+    const { since = attempt.startedAt, inviteCode } = local.get(UNCONFIRMED);
+
     await tokens.clear();
-    if (attempt.request.inviteCode) local.set(UNSENT_INVITE_CODE, attempt.request.inviteCode);
+    local.set(UNCONFIRMED, { since, inviteCode: attempt.request.inviteCode ?? inviteCode });
     local.set(POSTPONED, attempt);
     state.setState({ status: 'connecting' });
   }
@@ -133,6 +120,7 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
     },
     postpone,
     postponed: () => local.get(POSTPONED),
+    unconfirmedSince: () => local.get(UNCONFIRMED).since,
     renew: singleFlight(renew),
     forget,
   };

@@ -1,10 +1,4 @@
-import {
-  MINUTE,
-  recordKindSchema,
-  type SyncRequest,
-  type SyncResponse,
-  syncResponseSchema,
-} from '@predictions/core';
+import { MINUTE, type SyncRequest, type SyncResponse, syncResponseSchema } from '@predictions/core';
 
 import type { Clock } from '../../device/clock';
 import type { Api } from '../api/api';
@@ -40,9 +34,7 @@ export function createExchange(clock: Clock, parts: SyncParts): Exchange {
 
   /** The server may have lost anything, so everything is offered to it again. */
   function startOver({ accountId, epoch }: SyncResponse): void {
-    const synced = recordKindSchema.options
-      .flatMap(entries.ofKind)
-      .filter((entry) => entry.sync === 'synced');
+    const synced = entries.all().filter((entry) => entry.sync === 'synced');
     entries.write(synced.map((entry) => ({ ...entry, sync: 'pending' })));
     preferences.markAllChanged();
 
