@@ -8,10 +8,15 @@ import { categorySchema, MAX_WORRY_LENGTH } from '../worry/worry';
 
 export const PROGRAM_DAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type DayNumber = (typeof PROGRAM_DAYS)[number];
+export const LAST_DAY = 7;
 
 /** The days whose content follows the user's own worries. */
 export const FOCUSED_DAYS = [4, 5, 6, 7] as const;
 export type FocusedDay = (typeof FOCUSED_DAYS)[number];
+
+export function isFocusedDay(day: DayNumber): day is FocusedDay {
+  return day >= FOCUSED_DAYS[0];
+}
 
 export const MAX_LESSON_LENGTH = 1200;
 
@@ -29,6 +34,7 @@ export const programRecordSchema = z.discriminatedUnion('event', [
     /** The date on the user's own calendar, which travel must not change. */
     date: z.iso.date(),
   }),
+  z.object({ ...stamp, event: z.literal('opened'), day: z.literal(PROGRAM_DAYS) }),
   z.object({
     ...stamp,
     event: z.literal('focused'),
@@ -51,3 +57,18 @@ export const programRecordSchema = z.discriminatedUnion('event', [
   }),
 ]);
 export type ProgramRecord = z.infer<typeof programRecordSchema>;
+
+export type RecordOf<Event extends ProgramRecord['event']> = Extract<
+  ProgramRecord,
+  { event: Event }
+>;
+
+/** The earliest first, in an order that every phone agrees on. */
+export function recordsOf<Event extends ProgramRecord['event']>(
+  records: readonly ProgramRecord[],
+  event: Event,
+): RecordOf<Event>[] {
+  return records
+    .filter((record): record is RecordOf<Event> => record.event === event)
+    .sort((first, second) => first.at - second.at || (first.id < second.id ? -1 : 1));
+}

@@ -1,0 +1,1 @@
+export { ChooseTechniqueScreen as default } from '../../../features/tools/choose-technique-screen';

@@ -1,0 +1,1 @@
+export { WillingnessScreen as default } from '../../features/tools/willingness/willingness-screen';

@@ -1,0 +1,1 @@
+export { BreathingScreen as default } from '../features/tools/breathing/breathing-screen';

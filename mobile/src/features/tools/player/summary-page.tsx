@@ -1,0 +1,46 @@
+import { EXERCISE_NAMES, labelledAnswers, predictionDraft } from '@predictions/core';
+import type { ReactNode } from 'react';
+
+import { goBack } from '../../../shell/go-back';
+import { Answers } from '../../../ui/answers';
+import { Button } from '../../../ui/button';
+import { Intro } from '../../../ui/intro';
+import { Screen } from '../../../ui/screen';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { DistressField } from '../distress-field';
+import { LogPredictionButton } from './log-prediction-button';
+import { PlayerButtons } from './player-buttons';
+import type { StepProps } from './step-layout';
+import { WorryInView } from './worry-in-view';
+
+const TITLE = 'To take with you';
+
+export function SummaryPage({ exercise, play, worryText }: Omit<StepProps, 'step'>): ReactNode {
+  const { session } = play;
+  const answers = labelledAnswers(exercise, session.answers);
+  const prediction = predictionDraft(session);
+
+  useAnnouncement(TITLE);
+
+  const footer = (
+    <>
+      {prediction && <LogPredictionButton draft={prediction} />}
+      <PlayerButtons onBack={play.back}>
+        <Button
+          kind={prediction ? 'secondary' : 'primary'}
+          label="Done"
+          onPress={() => play.log() && goBack()}
+        />
+      </PlayerButtons>
+    </>
+  );
+
+  return (
+    <Screen title={EXERCISE_NAMES[exercise.id]} footer={footer}>
+      <Intro title={TITLE} message={exercise.closing} />
+      <WorryInView text={worryText} />
+      <Answers answers={answers} />
+      <DistressField value={session.distressAfter} onChange={play.rateDistress} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  countOf,
+  EXERCISE_NAMES,
+  MIN_RATED_SESSIONS,
+  reliefSentence,
+  whatHelps,
+} from '@predictions/core';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import { List, ListRow } from '../../ui/list';
+import { Section } from '../../ui/section';
+import { exerciseHref } from './exercise-href';
+import { EXERCISE_ICONS } from './exercise-icons';
+import { useToolSessions } from './sessions/use-tool-sessions';
+
+export function WhatHelpsYou(): ReactNode {
+  const sessions = useToolSessions();
+  const ranking = useMemo(() => whatHelps(sessions), [sessions]);
+  if (sessions.length === 0) return null;
+
+  const detail =
+    ranking.length > 0
+      ? 'From your own ratings. An exercise can be worth doing even when distress stays.'
+      : `Rate your distress before and after a tool ${MIN_RATED_SESSIONS} times, and it is ranked here.`;
+
+  return (
+    <Section title="What helps you" detail={detail}>
+      <List>
+        {ranking.map((tool, index) => (
+          <ListRow
+            key={tool.id}
+            icon={EXERCISE_ICONS[tool.id]}
+            title={`${index + 1}. ${EXERCISE_NAMES[tool.id]}`}
+            detail={reliefSentence(tool)}
+            onPress={() => router.navigate(exerciseHref(tool.id))}
+          />
+        ))}
+        <ListRow
+          icon="albums-outline"
+          title="Past sessions"
+          detail={countOf(sessions.length, 'session')}
+          onPress={() => router.navigate('/sessions')}
+        />
+      </List>
+    </Section>
+  );
+}
