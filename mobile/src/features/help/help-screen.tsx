@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { List, ListRow } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { exerciseHref } from '../tools/exercise-href';
+import { CrisisLines } from './crisis-lines';
+
+export function HelpScreen(): ReactNode {
+  return (
+    <Screen title="Crisis help">
+      <CrisisLines />
+      <Section title="For the next few minutes">
+        <List>
+          <ListRow
+            icon="hand-left-outline"
+            title="Grounding"
+            detail="Come back to the room, one sense at a time"
+            onPress={() => router.navigate(exerciseHref('grounding'))}
+          />
+          <ListRow
+            icon="square-outline"
+            title="Box breathing"
+            detail="Slow your breath, four counts at a time"
+            onPress={() => router.navigate(exerciseHref('breathing'))}
+          />
+        </List>
+      </Section>
+      <Text variant="caption" color="muted">
+        This app is for self-help. It is not a medical device, nobody is watching what you write,
+        and it cannot call anyone for you. A doctor or therapist can help with what keeps coming
+        back.
+      </Text>
+    </Screen>
+  );
+}
