@@ -4,6 +4,7 @@ const TO_COMPILE = [
   '@noble',
   '@react-native',
   '@scure',
+  '@sentry/react-native',
   '@shopify',
   'expo',
   'gifted-charts-core',

@@ -16,11 +16,15 @@ export function typedText({ min = 0, max }: { min?: number; max: number }): z.Zo
     .refine((text) => textLength(text) <= max, `Keep it to ${max} characters or fewer.`);
 }
 
+const ACCENTS = /[\u0300-\u036f]/g;
+
 /** Text without case, accents or curly apostrophes, for comparing what people type. */
 export function foldText(text: string): string {
+  // Loose accents go first: normalizing sorts each run of them, in quadratic time.
   return text
+    .replace(ACCENTS, '')
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(ACCENTS, '')
     .replace(/[‘’ʼ]/g, "'")
     .toLowerCase();
 }

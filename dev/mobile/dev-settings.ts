@@ -10,6 +10,7 @@ const devSettingsSchema = z.object({
   /** How far the clock is ahead, in milliseconds. */
   clockOffset: z.int().default(0),
   isOffline: z.boolean().default(false),
+  paymentAnswer: z.enum(['approve', 'cancel', 'defer', 'fail']).default('approve'),
 });
 
 /** What the dev menu controls. It outlasts a reload. */

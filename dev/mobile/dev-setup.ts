@@ -8,6 +8,7 @@ import { createDevClock } from './dev-clock';
 import { type DevSettings, loadDevSettings } from './dev-settings';
 import { createStandInAuth } from './stand-ins/auth';
 import { createStandInNetwork } from './stand-ins/network';
+import { createStandInStore } from './stand-ins/store';
 
 export interface DevSetup {
   services: Services;
@@ -20,15 +21,17 @@ export async function loadDevSetup(): Promise<DevSetup> {
   const auth = createStandInAuth();
   const network = createStandInNetwork((input, init) => fetch(input, init));
   const clock = createDevClock(platformServices, settings);
+  const store = createStandInStore({ clock, network });
 
-  function follow({ user, isOffline }: DevSettings): void {
+  function follow({ user, isOffline, paymentAnswer }: DevSettings): void {
     auth.chooseUser(user);
     network.setOnline(!isOffline);
+    store.answerWith(paymentAnswer);
   }
   follow(settings.getState());
   settings.subscribe(follow);
 
-  return { services: { ...platformServices, auth, network, clock }, settings };
+  return { services: { ...platformServices, auth, network, clock, store }, settings };
 }
 
 /** Imported late, because each side's files fail as they load on the other. */

@@ -9,6 +9,11 @@ import { createRecordingAppleTokens, type RecordingAppleTokens } from './stand-i
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
 import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
 import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
+import { EXAMPLE_APP } from './stand-ins/published-app';
+import {
+  createStandInReceiptVerifiers,
+  type StandInReceiptVerifiers,
+} from './stand-ins/receipt-verifier';
 
 /** Tests and benchmarks send all their users' requests from one address, as fast as they can. */
 export const DEV_LIMITS: Limits = {
@@ -22,16 +27,18 @@ export interface DevServices extends Services {
   clock: MovableClock;
   appleTokens: RecordingAppleTokens;
   deletionList: MemoryDeletionList;
+  receiptVerifiers: StandInReceiptVerifiers;
 }
 
 /** The real database, and a stand-in for everything that would need an account or a key. */
 export async function createDevServices(databaseUrl: string, log: Logger): Promise<DevServices> {
   const pool = openPool(databaseUrl, log);
+  const clock = createMovableClock();
 
   return {
     database: databaseOn(pool),
     pool,
-    clock: createMovableClock(),
+    clock,
     log,
     monitor: noMonitor,
     limits: DEV_LIMITS,
@@ -39,5 +46,7 @@ export async function createDevServices(databaseUrl: string, log: Logger): Promi
     identityVerifier: trustingIdentityVerifier,
     appleTokens: createRecordingAppleTokens(),
     deletionList: createMemoryDeletionList(),
+    publishedApp: EXAMPLE_APP,
+    receiptVerifiers: createStandInReceiptVerifiers(clock),
   };
 }

@@ -1,3 +1,4 @@
+import { INVITE_PATH } from '@predictions/core';
 import type { ExpoConfig } from 'expo/config';
 
 import type { Config } from '../src/device/config';
@@ -19,6 +20,7 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
     },
     sentryDsn: settings.SENTRY_DSN,
   };
+  const inviteHost = new URL(settings.SERVER_URL).hostname;
   const googleUrlScheme = settings.GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
 
   return {
@@ -36,6 +38,7 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
       bundleIdentifier: settings.APP_ID,
       appleTeamId: settings.APPLE_TEAM_ID,
       usesAppleSignIn: true,
+      associatedDomains: [`applinks:${inviteHost}`],
     },
     android: {
       package: settings.APP_ID,
@@ -46,6 +49,14 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
         monochromeImage: `${assets}/monochrome-icon.png`,
         backgroundColor: ACCENT,
       },
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: { scheme: 'https', host: inviteHost, pathPrefix: INVITE_PATH },
+        },
+      ],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
@@ -56,6 +67,8 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-apple-authentication',
+      'expo-iap',
+      ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
       'expo-localization',
       'expo-secure-store',
       ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],

@@ -1,8 +1,11 @@
 import { requireSession } from './accounts/require-session';
 import { accountRoutes, signInRoutes } from './accounts/routes';
+import { billingRoutes, storeNotificationRoutes } from './billing/routes';
 import { addScope, type App } from './http/app';
 import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health-routes';
+import { inviteLinkRoutes } from './referrals/link-routes';
+import { referralRoutes } from './referrals/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { worryRoutes } from './sync/worry-routes';
@@ -18,11 +21,15 @@ export async function buildServer(services: Services): Promise<App> {
 export async function addAreas(app: App, services: Services): Promise<void> {
   healthRoutes(app, services);
   signInRoutes(app, services);
+  inviteLinkRoutes(app, services);
+  storeNotificationRoutes(app, services);
 
   await addScope(app, (signedIn) => {
     requireSession(signedIn, services);
 
     accountRoutes(signedIn, services);
+    billingRoutes(signedIn, services);
+    referralRoutes(signedIn, services);
     syncRoutes(signedIn, services);
     worryRoutes(signedIn, services);
   });

@@ -1,6 +1,7 @@
 import { createAppleTokens } from './accounts/apple-tokens';
 import { openDeletionList } from './accounts/deletion-list';
 import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
+import { createReceiptVerifiers } from './billing/real-verifiers';
 import { systemClock } from './clock';
 import { databaseOn } from './database/database';
 import { openPool } from './database/pool';
@@ -9,6 +10,7 @@ import { PRODUCTION_LIMITS } from './limits';
 import { createLog } from './monitoring/log';
 import { noMonitor } from './monitoring/monitor';
 import { createSentryMonitor } from './monitoring/sentry-monitor';
+import { publishedAppFrom } from './referrals/published-app';
 import type { Services } from './services';
 
 export async function createRealServices(environment: Environment): Promise<Services> {
@@ -35,5 +37,7 @@ export async function createRealServices(environment: Environment): Promise<Serv
       privateKey: environment.APPLE_SIGN_IN_PRIVATE_KEY,
     }),
     deletionList: await openDeletionList(environment.DELETED_ACCOUNTS_FILE),
+    publishedApp: publishedAppFrom(environment),
+    receiptVerifiers: createReceiptVerifiers(environment),
   };
 }

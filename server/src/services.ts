@@ -1,13 +1,16 @@
+import type { StoreId } from '@predictions/core';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { AppleTokens } from './accounts/apple-tokens';
 import type { DeletionList } from './accounts/deletion-list';
 import type { IdentityVerifier } from './accounts/identity-verifier';
+import type { ReceiptVerifier } from './billing/receipt-verifier';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { Limits } from './limits';
 import type { Monitor } from './monitoring/monitor';
+import type { PublishedApp } from './referrals/published-app';
 
 /** Everything that an entry point hands to the server. */
 export interface Services {
@@ -23,4 +26,6 @@ export interface Services {
   identityVerifier: IdentityVerifier;
   appleTokens: AppleTokens;
   deletionList: DeletionList;
+  publishedApp: PublishedApp;
+  receiptVerifiers: Record<StoreId, ReceiptVerifier>;
 }

@@ -7,6 +7,7 @@ import { Modal, Pressable, ScrollView } from 'react-native';
 import type { DevSetup } from '../dev-setup';
 import { ClockControls } from './clock-controls';
 import { JournalControls } from './journal-controls';
+import { SubscriptionControls } from './subscription-controls';
 import { UserControls } from './user-controls';
 
 /** A small tab at the edge of the screen, and the sheet that it opens. */
@@ -30,6 +31,7 @@ export function DevMenu({ setup }: { setup: DevSetup }): ReactNode {
         <ScrollView style={styles.sheet} contentContainerStyle={styles.content}>
           <ClockControls settings={setup.settings} />
           <JournalControls settings={setup.settings} onLoaded={close} />
+          <SubscriptionControls settings={setup.settings} onSet={close} />
           <UserControls settings={setup.settings} />
           <Button label="Close dev menu" onPress={close} />
         </ScrollView>

@@ -2,34 +2,57 @@ import type { Services } from '@predictions/mobile/src/shell/services';
 
 import { EXAMPLE_SETTINGS } from '../example-settings';
 import { createStandInAuth } from './auth';
+import { createStandInBiometrics } from './biometrics';
+import { createStandInClipboard } from './clipboard';
 import { createStandInClock } from './clock';
 import { createStandInCloudKeychain } from './cloud-keychain';
 import { createStandInCryptography } from './cryptography';
 import { createStandInDialogs } from './dialogs';
+import { createStandInFiles } from './files';
 import { createStandInHaptics } from './haptics';
+import { createStandInKeepAwake } from './keep-awake';
 import { createStandInLifecycle } from './lifecycle';
 import { createStandInLinks } from './links';
+import { createStandInMonitoring } from './monitoring';
 import { createStandInNetwork } from './network';
+import { createStandInScreenPrivacy } from './screen-privacy';
+import { createStandInPrinter } from './printer';
 import { createStandInSecureStore } from './secure-store';
+import { createStandInShareSheet } from './share-sheet';
 import { createStandInStorage } from './storage';
+import { createStandInViewCapture } from './view-capture';
+import { createStandInStore } from './store';
 
 /** A whole phone in memory, which talks to a real server. */
 export function createStandInServices(serverUrl: string): Services {
+  const clock = createStandInClock({ now: Date.now(), timeZone: 'UTC' });
+  const network = createStandInNetwork((input, init) => fetch(input, init));
+
   return {
     config: { termsUrl: EXAMPLE_SETTINGS.TERMS_URL, privacyUrl: EXAMPLE_SETTINGS.PRIVACY_URL },
     serverUrl,
     auth: createStandInAuth(),
-    clock: createStandInClock({ now: Date.now(), timeZone: 'UTC' }),
+    biometrics: createStandInBiometrics(),
+    clipboard: createStandInClipboard(),
+    clock,
     cloudKeychain: createStandInCloudKeychain(),
     cryptography: createStandInCryptography(),
     dialogs: createStandInDialogs(),
+    files: createStandInFiles(),
     haptics: createStandInHaptics(),
+    keepAwake: createStandInKeepAwake(),
+    installReferrer: { read: () => Promise.resolve('') },
     lifecycle: createStandInLifecycle(),
     links: createStandInLinks(),
-    monitoring: { report: () => undefined },
-    network: createStandInNetwork((input, init) => fetch(input, init)),
+    monitoring: createStandInMonitoring(),
+    network,
+    screenPrivacy: createStandInScreenPrivacy(),
+    printer: createStandInPrinter(),
     secureStore: createStandInSecureStore(),
+    shareSheet: createStandInShareSheet(),
     splashScreen: { hide: () => undefined },
     storage: createStandInStorage(),
+    viewCapture: createStandInViewCapture(),
+    store: createStandInStore({ clock, network }),
   };
 }

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useInviteResult } from '../features/invite/use-invite-result';
 import { useOnboardingHandover } from '../features/onboarding/use-onboarding-handover';
+import { BillingProvider } from '../features/paywall/billing-provider';
 import { AccountContext } from './account';
 import { containCrash } from './crash-boundary';
 import { STACK_OPTIONS } from './navigation-look';
@@ -13,21 +15,21 @@ export function JournalLayout(): ReactNode {
 
   return (
     <AccountContext value={account}>
-      <JournalStack />
+      <BillingProvider>
+        <JournalStack />
+      </BillingProvider>
     </AccountContext>
   );
 }
 
 function JournalStack(): ReactNode {
   useOnboardingHandover();
+  useInviteResult();
 
   return (
     <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>
       <Stack.Screen name="(tabs)" options={{ title: 'Home', headerShown: false }} />
-      <Stack.Screen
-        name="milestone"
-        options={{ animation: 'fade', headerBackVisible: false }}
-      />{' '}
+      <Stack.Screen name="milestone" options={{ animation: 'fade', headerBackVisible: false }} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { PrivacyGuard } from '../features/privacy/privacy-guard';
 import { Toasts } from '../ui/toast';
 import { containCrash, CrashBoundary } from './crash-boundary';
 import { STACK_OPTIONS, useNavigationTheme } from './navigation-look';
@@ -15,9 +16,11 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={theme}>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <CrashBoundary>
-          <RootStack />
-        </CrashBoundary>
+        <PrivacyGuard>
+          <CrashBoundary>
+            <RootStack />
+          </CrashBoundary>
+        </PrivacyGuard>
         <Toasts />
       </KeyboardProvider>
     </ThemeProvider>

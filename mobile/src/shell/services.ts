@@ -1,20 +1,42 @@
 import { createContext } from 'react';
 
 import type { DataServices } from '../data/services';
+import type { Biometrics } from '../device/biometrics';
+import type { Clipboard } from '../device/clipboard';
 import type { Config } from '../device/config';
 import type { Dialogs } from '../device/dialogs';
+import type { Files } from '../device/files';
 import type { Haptics } from '../device/haptics';
+import type { KeepAwake } from '../device/keep-awake';
+import type { InstallReferrer } from '../device/install-referrer';
 import type { Links } from '../device/links';
+import type { Monitoring } from '../device/monitoring';
+import type { ScreenPrivacy } from '../device/screen-privacy';
+import type { Printer } from '../device/printer';
+import type { ShareSheet } from '../device/share-sheet';
 import type { SplashScreen } from '../device/splash-screen';
+import type { ViewCapture } from '../device/view-capture';
+import type { Store } from '../device/store';
 import { useProvided } from './use-provided';
 
 /** Everything that the app needs from the phone. An entry point hands it in. */
 export interface Services extends DataServices {
   config: Pick<Config, 'termsUrl' | 'privacyUrl'>;
+  biometrics: Biometrics;
+  clipboard: Clipboard;
   dialogs: Dialogs;
+  files: Files;
   haptics: Haptics;
+  keepAwake: KeepAwake;
+  installReferrer: InstallReferrer;
   links: Links;
+  monitoring: Monitoring;
+  screenPrivacy: ScreenPrivacy;
+  printer: Printer;
+  shareSheet: ShareSheet;
   splashScreen: SplashScreen;
+  viewCapture: ViewCapture;
+  store: Store;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,12 +1,21 @@
 import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { JournalGate } from '../features/paywall/journal-gate';
 import { Icon, type IconName } from '../ui/icon';
 import { GUTTER, SERIF, space, themedStyles, useColors } from '../ui/theme';
 import { containCrash } from './crash-boundary';
 import { HelpAndSettingsButtons } from './header-buttons';
 
 export function TabsLayout(): ReactNode {
+  return (
+    <JournalGate>
+      <JournalTabs />
+    </JournalGate>
+  );
+}
+
+function JournalTabs(): ReactNode {
   const colors = useColors();
   const styles = useStyles();
 
@@ -26,6 +35,10 @@ export function TabsLayout(): ReactNode {
       }}
     >
       <Tabs.Screen name="index" options={tab('Home', 'leaf-outline', 'leaf')} />
+      <Tabs.Screen
+        name="insights"
+        options={tab('Insights', 'stats-chart-outline', 'stats-chart')}
+      />
     </Tabs>
   );
 }

@@ -6,7 +6,7 @@ const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   day: { day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
-  month: { month: 'short' },
+  shortMonthAndYear: { month: 'short', year: 'numeric' },
   monthAndYear: { month: 'long', year: 'numeric' },
   dayAndTime: {
     weekday: 'short',

@@ -21,7 +21,8 @@ export function useOpenedPhone(services: Services): { opening: Opening; retry: (
 
 async function tryToOpen(services: Services): Promise<Opening> {
   try {
-    return { status: 'open', phone: await openPhone(services) };
+    const phone = await services.monitoring.time('open', () => openPhone(services));
+    return { status: 'open', phone };
   } catch (error) {
     services.monitoring.report(error);
     return { status: 'failed' };

@@ -4,26 +4,32 @@ import type { IdentityProvider, SignInRequest, SignInResponse } from '@predictio
 
 import type { Database } from '../database/database';
 import { RefusalError } from '../http/refusal';
+import { redeemInviteCode } from '../referrals/invitee';
 import type { Services } from '../services';
 import { refuseIfDeleted } from './deletion';
 import { startSession } from './sessions';
 
 export async function signIn(services: Services, request: SignInRequest): Promise<SignInResponse> {
   const { database, identityVerifier, clock } = services;
-  const { provider, lastAccountId, authorizationCode } = request;
+  const { provider, lastAccountId, authorizationCode, inviteCode } = request;
 
   const authSub = await identityVerifier.subjectOf(request);
   if (authSub === null) throw new RefusalError(401, 'sign_in_failed', 'Sign-in failed.');
   if (lastAccountId) await refuseIfDeleted(database, lastAccountId);
 
   const createdAt = new Date(clock.now());
-  const user = await findOrCreateUser(database, { provider, authSub, createdAt });
+  const { user, invite } = await database.transaction().execute(async (transaction) => {
+    const user = await findOrCreateUser(transaction, { provider, authSub, createdAt });
+    const invite = inviteCode ? await redeemInviteCode(transaction, user, inviteCode) : null;
+
+    return { user, invite };
+  });
 
   if (provider === 'apple' && authorizationCode) {
     await keepAppleToken(services, user.id, authorizationCode);
   }
 
-  return { ...(await startSession(services, user.id)), invite: null };
+  return { ...(await startSession(services, user.id)), invite };
 }
 
 async function findOrCreateUser(

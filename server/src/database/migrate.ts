@@ -1,6 +1,8 @@
 import { type Migration, Migrator } from 'kysely';
 
 import { accountsMigration } from '../accounts/migration';
+import { billingMigration } from '../billing/migration';
+import { referralsMigration } from '../referrals/migration';
 import { syncMigration } from '../sync/migration';
 import type { Database } from './database';
 
@@ -8,6 +10,8 @@ import type { Database } from './database';
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-sync': syncMigration,
+  '003-billing': billingMigration,
+  '004-referrals': referralsMigration,
 };
 
 /** Several processes can call this at once: the migrator holds an advisory lock. */

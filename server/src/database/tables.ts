@@ -1,4 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
+import type { BillingTables } from '../billing/tables';
+import type { ReferralTables } from '../referrals/tables';
 import type { SyncTables } from '../sync/tables';
 
-export type Tables = AccountTables & SyncTables;
+export type Tables = AccountTables & ReferralTables & BillingTables & SyncTables;

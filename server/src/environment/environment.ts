@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { accountVariables } from '../accounts/environment';
+import { billingVariables } from '../billing/environment';
+import { referralVariables } from '../referrals/environment';
 import { databaseUrlVariable, listVariable, portVariable } from './variables';
 
 const proxySchema = z.union(
@@ -19,6 +21,8 @@ export const environmentSchema = z.object({
   SENTRY_DSN: z.url().optional(),
   SENTRY_TRACES_SAMPLE_RATE: z.coerce.number().min(0).max(1).default(0.01),
   ...accountVariables,
+  ...billingVariables,
+  ...referralVariables,
 });
 
 export type Environment = z.infer<typeof environmentSchema>;

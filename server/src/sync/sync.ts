@@ -1,6 +1,7 @@
 import { DEFAULT_PREFERENCES, type SyncRequest, type SyncResponse } from '@predictions/core';
 
 import type { Connection } from '../database/pool';
+import { creditInvitee } from '../referrals/invitee';
 import type { Services } from '../services';
 import { type Applied, applyChanges } from './apply-changes';
 import { keyOf } from './merge';
@@ -19,6 +20,7 @@ export async function sync(
   const preferences = { ...DEFAULT_PREFERENCES, ...account.preferences };
 
   if (!startOver) {
+    if (!account.hasSynced) await creditInvitee(services.database, accountId);
     await saveSettings(services.database, account, request);
     Object.assign(preferences, request.preferences);
   }

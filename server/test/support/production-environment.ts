@@ -1,6 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { join } from 'node:path';
 
+import { storeVariables } from './store-variables';
+
 /** Every variable that production requires. */
 export function productionEnvironment(databaseUrl: string, scratchFolder: string) {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -17,5 +19,6 @@ export function productionEnvironment(databaseUrl: string, scratchFolder: string
     APPLE_SIGN_IN_KEY_ID: 'KEY1234567',
     APPLE_SIGN_IN_PRIVATE_KEY: privateKeyPem,
     GOOGLE_CLIENT_IDS: 'web-client,ios-client',
+    ...storeVariables(privateKeyPem),
   };
 }

@@ -28,5 +28,6 @@ export async function finishOnboarding(firstWorry = 'I will sleep through my ala
 export async function signUp(firstWorry) {
   await finishOnboarding(firstWorry);
   await tap('Sign in with Google');
+  await tap('Start free trial');
   await screen.findByRole('button', { name: '+ Worry' });
 }

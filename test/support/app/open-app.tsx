@@ -1,7 +1,10 @@
+import { aSubscription } from '@predictions/core/test/support/subscriptions';
 import { NOW, ZONE } from '@predictions/core/test/support/worries';
+import { setEntitlement } from '@predictions/dev-mobile/set-entitlement';
 import { createStandInClock } from '@predictions/dev-mobile/stand-ins/clock';
 import { createStandInNetwork } from '@predictions/dev-mobile/stand-ins/network';
 import { createStandInServices } from '@predictions/dev-mobile/stand-ins/services';
+import { createStandInStore } from '@predictions/dev-mobile/stand-ins/store';
 import { openPhone } from '@predictions/mobile/src/data/phone';
 import { AppProviders } from '@predictions/mobile/src/shell/app-providers';
 import { usePhone } from '@predictions/mobile/src/shell/phone';
@@ -32,10 +35,13 @@ export function aNewPhone({
     return (await intercept?.(sent)) ?? globalThis.nodeFetch(request);
   }
 
+  const clock = createStandInClock({ now, timeZone });
+  const network = createStandInNetwork(send);
   const device = {
     ...createStandInServices(process.env.TEST_SERVER_URL),
-    clock: createStandInClock({ now, timeZone }),
-    network: createStandInNetwork(send),
+    clock,
+    network,
+    store: createStandInStore({ clock, network }),
     ...services,
   };
   device.auth.chooseUser(user);
@@ -66,19 +72,21 @@ export async function launch(device, { at = '/' } = {}) {
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   await act(async () => {});
 
-  return {
+  const app = {
     ...device,
     phone,
     pathname: getPathname,
-    get account() {
-      return phone?.state.getState().account;
-    },
     /** Kills the app and starts it again. */
     restart(options) {
       screen.unmount();
       return launch(device, options);
     },
   };
+
+  return Object.defineProperty(app, 'account', {
+    enumerable: true,
+    get: () => phone?.state.getState().account,
+  });
 }
 
 /**
@@ -89,6 +97,7 @@ export async function openApp({
   worries = [],
   records = {},
   preferences,
+  entitlement = aSubscription(),
   prepare,
   online = true,
   at,
@@ -104,6 +113,7 @@ export async function openApp({
     everything.flatMap(([kind, values]) => values.map((value) => ({ kind, value }))),
   );
   if (preferences) account.preferences.update(preferences);
+  await setEntitlement(account, device.clock, entitlement);
   await prepare?.(account, phone);
   await account.sync.run();
   phone.close();

@@ -10,6 +10,7 @@ import { Divider } from '../../ui/divider';
 import { List, ListRow } from '../../ui/list';
 import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
+import { JournalNotices } from '../recovery/journal-notices';
 import { ScoreSummary } from '../scores/score-summary';
 import { MilestoneCelebration } from '../tree/milestone-celebration';
 import { TreeProgress } from '../tree/tree-progress';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
 
   const header = (
     <>
+      <JournalNotices />
       {!scoresHidden && (
         <Card>
           <ScoreSummary score={score} />
@@ -55,7 +57,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <>
-      <MilestoneCelebration />{' '}
+      <MilestoneCelebration />
       <ListScreen
         header={header}
         items={open}

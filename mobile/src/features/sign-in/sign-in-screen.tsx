@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { Intro } from '../../ui/intro';
 import { List, ListRow } from '../../ui/list';
 import { Screen } from '../../ui/screen';
+import { InviteCodeField } from '../invite/invite-code-field';
+import { useInviteCode } from '../invite/use-invite-code';
 import { SignInButtons } from './sign-in-buttons';
 
 export function SignInScreen(): ReactNode {
+  const inviteCode = useInviteCode();
+
   return (
-    <Screen title="Sign in" footer={<SignInButtons />}>
+    <Screen title="Sign in" footer={<SignInButtons inviteCode={inviteCode} />}>
       <Intro
         title="Keep your journal safe"
         message="Sign in so that a lost phone doesn't take it with it."
@@ -29,6 +33,7 @@ export function SignInScreen(): ReactNode {
           detail="We never sell your data."
         />
       </List>
+      <InviteCodeField />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { goBack } from '../../shell/go-back';
 import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
+import { TrackRecord } from '../insights/track-record';
 import { PredictionCard } from './prediction-card';
 import { RoutedWorry } from './routed-worry';
 
@@ -20,6 +21,7 @@ function Saved({ worry }: { worry: Worry }): ReactNode {
         message="You don't have to keep hold of it. It will be here when it's time to check."
       />
       <PredictionCard worry={worry} />
+      <TrackRecord worry={worry} />
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { TextField } from '../../../ui/text-field';
+import { TrackRecord } from '../../insights/track-record';
 import { PredictionCard } from '../prediction-card';
 import { DeleteWorryButton } from './delete-worry-button';
 import { noteDraft } from './note-draft';
@@ -65,6 +66,7 @@ export function OpenWorry({ worry, onResolved }: Props): ReactNode {
       >
         <PredictionCard worry={worry} />
         <Countdown deadline={worry.deadline} now={now} />
+        <TrackRecord worry={worry} />
         <ScenarioAnswers worry={worry} />
         <DeleteWorryButton worry={worry} />
       </Screen>

@@ -1,0 +1,52 @@
+import { aWorry } from '@predictions/core/test/support/worries';
+import { screen } from '@testing-library/react-native';
+
+import { tap } from '../../../test/support/app/gestures';
+import { openApp } from '../../../test/support/app/open-app';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a journal that could not be unlocked opens whole on the next try', async () => {
+  const app = await openApp({ worries: [aWorry({ text: 'Still here' })] });
+  app.secureStore.setLocked(true);
+  await app.restart();
+  expect(screen.getByText("Your journal didn't open")).toBeOnTheScreen();
+
+  app.secureStore.setLocked(false);
+  await tap('Try again');
+
+  expect(await screen.findByText('Still here')).toBeOnTheScreen();
+});
+
+test('a link that leads nowhere opens Home', async () => {
+  await openApp({ at: '/no/such/page' });
+
+  expect(await screen.findByRole('button', { name: '+ Worry' })).toBeOnTheScreen();
+});
+
+describe('a screen that crashes', () => {
+  let breakage;
+
+  beforeEach(async () => {
+    const { cryptography } = await openApp();
+    // React prints every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    breakage = jest.spyOn(cryptography, 'randomId').mockImplementation(() => {
+      throw new Error('No randomness');
+    });
+
+    await tap('+ Worry');
+  });
+
+  test('gives a calm page', () => {
+    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  });
+
+  test('can be tried again', async () => {
+    breakage.mockRestore();
+
+    await tap('Try again');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+});
