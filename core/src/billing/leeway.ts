@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { DAY, timeSchema, toIsoTime } from '../time';
 import { type Entitlement, entitlementSchema, isRunning, NO_ENTITLEMENT } from './entitlement';
-import { productIdSchema, storeIdSchema } from './plans';
+import { productIdSchema } from './plans';
+import { purchaseRequestSchema } from './receipt';
 
 /** How long a subscription is taken on trust while it cannot be checked. */
 export const ENTITLEMENT_LEEWAY = 3 * DAY;
@@ -15,8 +16,7 @@ export const knownEntitlementSchema = z.object({
 /** The server's last answer. */
 export type KnownEntitlement = z.infer<typeof knownEntitlementSchema>;
 
-export const unverifiedPurchaseSchema = z.object({
-  store: storeIdSchema,
+export const unverifiedPurchaseSchema = purchaseRequestSchema.extend({
   productId: productIdSchema,
   confirmedAt: timeSchema,
 });

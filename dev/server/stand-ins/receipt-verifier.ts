@@ -1,47 +1,85 @@
-import { type StoreId, subscriptionSchema } from '@predictions/core';
+import {
+  DAY,
+  isRunning,
+  type ProductId,
+  productIdSchema,
+  type StoreId,
+  type Subscription,
+  toIsoTime,
+} from '@predictions/core';
 import {
   type ReceiptVerifier,
   storeUnavailable,
-  type VerifiedPurchase,
 } from '@predictions/server/src/billing/receipt-verifier';
+import type { Clock } from '@predictions/server/src/clock';
 import { z } from 'zod';
 
-const receiptSchema = subscriptionSchema.extend({ id: z.string() });
-const notificationSchema = z.object({ purchaseId: z.string() });
+const TRIAL_LENGTH = 7 * DAY;
+const PERIODS: Record<ProductId, number> = {
+  'predictions.annual': 365 * DAY,
+  'predictions.weekly': 7 * DAY,
+};
 
-export interface StandInReceiptVerifier extends ReceiptVerifier {
-  /** The store's books, by purchase id. Change one to renew or refund it. */
-  purchases: Map<string, VerifiedPurchase>;
+/** The words of a receipt from the app's stand-in store: "predictions.annual trial anything". */
+const receiptSchema = z.tuple([productIdSchema, z.enum(['trial', 'active']), z.string()]);
+const notificationSchema = z.object({ receipt: z.string() });
+
+interface StandInReceiptVerifier extends ReceiptVerifier {
+  /** The store's books, by receipt. Change an entry to cancel or refund it. */
+  subscriptions: Map<string, Subscription>;
   isReachable: boolean;
 }
 
 export type StandInReceiptVerifiers = Record<StoreId, StandInReceiptVerifier>;
 
-export function createStandInReceiptVerifiers(): StandInReceiptVerifiers {
-  return { apple: createStandInReceiptVerifier(), google: createStandInReceiptVerifier() };
+export function createStandInReceiptVerifiers(clock: Clock): StandInReceiptVerifiers {
+  return { apple: createVerifier('apple', clock), google: createVerifier('google', clock) };
 }
 
-/** Believes the app's stand-in store, whose receipt is an id and a subscription as a query string. */
-function createStandInReceiptVerifier(): StandInReceiptVerifier {
-  const purchases = new Map<string, VerifiedPurchase>();
+/** Starts a subscription when it first sees the receipt, and renews it when it runs out. */
+function createVerifier(store: StoreId, clock: Clock): StandInReceiptVerifier {
+  const subscriptions = new Map<string, Subscription>();
+
+  function startPeriod(id: string, productId: ProductId, status: 'trial' | 'active'): Subscription {
+    const expiresAt = toIsoTime(
+      clock.now() + (status === 'trial' ? TRIAL_LENGTH : PERIODS[productId]),
+    );
+    const subscription: Subscription = {
+      status,
+      renewal: 'automatic',
+      store,
+      productId,
+      expiresAt,
+    };
+
+    subscriptions.set(id, subscription);
+    return subscription;
+  }
 
   const verifier: StandInReceiptVerifier = {
-    purchases,
+    subscriptions,
     isReachable: true,
     verify(receipt) {
-      const parsed = receiptSchema.safeParse(Object.fromEntries(new URLSearchParams(receipt)));
-      if (!parsed.success) return Promise.resolve(null);
+      const words = receiptSchema.safeParse(receipt.split(' '));
+      if (!words.success) return Promise.resolve(null);
 
-      const { id, ...subscription } = parsed.data;
-      if (!purchases.has(id)) purchases.set(id, { id, subscription });
-      return verifier.lookUp(id);
+      const [productId, status] = words.data;
+      if (!subscriptions.has(receipt)) startPeriod(receipt, productId, status);
+      return verifier.lookUp(receipt);
     },
-    lookUp: (id) =>
-      verifier.isReachable
-        ? Promise.resolve(purchases.get(id) ?? null)
-        : Promise.reject(storeUnavailable(new Error('The stand-in store is switched off.'))),
+    lookUp(id) {
+      if (!verifier.isReachable)
+        return Promise.reject(storeUnavailable(new Error('Switched off.')));
+
+      const known = subscriptions.get(id);
+      if (!known) return Promise.resolve(null);
+
+      const isDue = known.renewal === 'automatic' && !isRunning(known, clock.now());
+      const subscription = isDue ? startPeriod(id, known.productId, 'active') : known;
+      return Promise.resolve({ id, subscription });
+    },
     readNotification: ({ body }) =>
-      Promise.resolve(notificationSchema.safeParse(body).data?.purchaseId ?? null),
+      Promise.resolve(notificationSchema.safeParse(body).data?.receipt ?? null),
   };
 
   return verifier;

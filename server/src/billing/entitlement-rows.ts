@@ -23,7 +23,7 @@ export async function ownerOf(
   return row?.userId;
 }
 
-/** Gives the purchase to this account, taking it from any other. */
+/** Gives the purchase to this account, taking it and the one that it replaces from any other. */
 export async function assignPurchase(
   database: Database,
   userId: string,
@@ -37,6 +37,13 @@ export async function assignPurchase(
     .execute();
 
   await updatePurchase(database, purchase, askedAt);
+
+  if (purchase.replaces === undefined) return;
+  await database
+    .deleteFrom('entitlements')
+    .where('store', '=', purchase.subscription.store)
+    .where('purchaseId', '=', purchase.replaces)
+    .execute();
 }
 
 /** A slow answer to an earlier question never overwrites the answer to a later one. */

@@ -4,7 +4,7 @@ import { RefusalError } from '../http/refusal';
 
 /** What a store says of one purchase, at the moment that it is asked. */
 export interface VerifiedPurchase {
-  /** Apple's original transaction id, or Google's purchase token. It outlasts renewals. */
+  /** It stays the same through renewals. */
   id: string;
   subscription: Subscription;
   /** The id of the purchase that this one follows. Google issues a new one on resubscribing. */
