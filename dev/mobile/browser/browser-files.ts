@@ -1,10 +1,13 @@
 import type { Files } from '@predictions/mobile/src/device/files';
 
+import { NO_FILE } from './browser-printer';
+
 /** Downloads what a phone would share, and picks with a file input. */
 export const browserFiles: Files = {
   shareText: ({ name, mimeType, text }) =>
     download(name, URL.createObjectURL(new Blob([text], { type: mimeType }))),
-  shareTemporaryFile: ({ name, uri }) => download(name, uri),
+  shareTemporaryFile: ({ name, uri }) =>
+    uri === NO_FILE ? Promise.resolve() : download(name, uri),
   async pickText(maxBytes) {
     const file = await pickFile();
     if (!file) return { status: 'cancelled' };

@@ -10,8 +10,8 @@ export type TimedTask = 'open' | 'export' | 'import';
 export interface Monitoring {
   /** Sends the error's type and stack, and never its message. */
   report(error: unknown): void;
-  /** Sends how long the task took and how many frames it dropped. */
-  time<Result>(name: TimedTask, task: () => Promise<Result>): Promise<Result>;
+  /** Sends how long the task, or its promise, took and how many frames it dropped. */
+  time<Result>(name: TimedTask, task: () => Result): Result;
 }
 
 /** Without a DSN, Sentry is never started and its calls do nothing. */

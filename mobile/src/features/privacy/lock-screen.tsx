@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { GUTTER, space, themedStyles } from '../../ui/theme';
+import { CrisisLines } from '../help/crisis-lines';
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const styles = useStyles();
@@ -32,6 +33,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
         {showsHelp ? (
           <>
             <Text variant="title">Crisis help</Text>
+            <CrisisLines />
           </>
         ) : (
           <EmptyState

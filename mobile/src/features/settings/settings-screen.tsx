@@ -2,12 +2,18 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '../../ui/screen';
 import { AboutSection } from './about-section';
+import { AccountSection } from './account-section';
+import { DataSection } from './data-section';
 import { JournalSection } from './journal-section';
+import { PrivacySection } from './privacy-section';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <JournalSection />
+      <PrivacySection />
+      <DataSection />
+      <AccountSection />
       <AboutSection />
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { WhatWeReadScreen as default } from '../../../features/privacy/what-we-read-screen';

@@ -1,0 +1,39 @@
+import { countOf } from '@predictions/core';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from '../../shell/account';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { MissingKeyCard } from './missing-key-card';
+import { RecoveryOffer } from './recovery-offer';
+import { SignInAgainNotice } from './sign-in-again-notice';
+import { NewlyUnreadableNotice } from './unreadable-notice';
+
+/** What Home has to say about the journal's safety. Most days that is nothing. */
+export function JournalNotices(): ReactNode {
+  const remaining = useStore(useAccount().sync.state, (state) => state.remaining);
+
+  return (
+    <>
+      <SignInAgainNotice />
+      {remaining > 0 ? <FetchingNotice remaining={remaining} /> : <RecoveryOffer />}
+      <MissingKeyCard />
+      <NewlyUnreadableNotice />
+    </>
+  );
+}
+
+function FetchingNotice({ remaining }: { remaining: number }): ReactNode {
+  const [atFirst] = useState(remaining);
+
+  return (
+    <Notice
+      icon="cloud-download-outline"
+      title="Fetching your journal"
+      message={`${countOf(remaining, 'record')} to go. Your scores will settle when they are all here.`}
+    >
+      <ProgressBar label="Fetching your journal" fraction={Math.max(0, 1 - remaining / atFirst)} />
+    </Notice>
+  );
+}
