@@ -21,3 +21,7 @@ export const chatMessageSchema = z.object({
   reported: z.boolean().optional(),
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+export function messageProblem(text: string): string | undefined {
+  return messageTextSchema.safeParse(text).error?.issues[0]?.message;
+}

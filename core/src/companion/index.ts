@@ -1,1 +1,3 @@
 export * from './chat-message';
+export * from './conversation';
+export * from './protocol';

@@ -96,5 +96,5 @@ export function helpRegionFor(countryCode: string | null): HelpRegion {
 }
 
 export function phoneUrl(scheme: 'tel' | 'sms', number: string): string {
-  return `${scheme}:${number.replaceAll(' ', '')}`;
+  return `${scheme}:${number.replace(/[^\d+]/g, '')}`;
 }
