@@ -7,11 +7,16 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { exerciseHref } from '../tools/exercise-href';
 import { CrisisLines } from './crisis-lines';
+import { IfSignedIn } from './if-signed-in';
+import { SafetyPlanSection } from './safety-plan-section';
 
 export function HelpScreen(): ReactNode {
   return (
     <Screen title="Crisis help">
       <CrisisLines />
+      <IfSignedIn>
+        <SafetyPlanSection />
+      </IfSignedIn>
       <Section title="For the next few minutes">
         <List>
           <ListRow
