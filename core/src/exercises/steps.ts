@@ -67,6 +67,11 @@ export function labelledAnswers(
   });
 }
 
+/** The answers that are in the user's own words. */
+export function writtenAnswers(exercise: Exercise, answers: Answers): string[] {
+  return exercise.steps.filter(({ kind }) => kind === 'write').map(({ key }) => answers[key] ?? '');
+}
+
 /** The cue for this moment of a paced step. There is none once its time is up. */
 export function cueAt({ cues, seconds }: PacedStep, elapsed: number): string | undefined {
   return cues[Math.floor((elapsed * cues.length) / (seconds * SECOND))];

@@ -12,6 +12,8 @@ export interface DayContent {
   title: string;
   /** Paragraphs. */
   lesson: string[];
+  /** Kept apart from the lesson, so that no rewording can drop it. */
+  caution?: string;
   practice: Practice;
   question: string;
 }

@@ -6,8 +6,10 @@ export const HEALTH_TRACK: Track = {
       title: 'A body under watch',
       lesson: [
         'Pay attention to your left foot for a moment, and it fills with small sensations. Attention turns up the volume. When you are afraid for your health you listen harder, hear more, and find more to fear.',
-        'What you feel is real, and an app cannot tell you what it means. Take anything new, severe or getting worse to a doctor. These days are for the fear that stays after you have done what is sensible.',
+        'What you feel is real, and nobody is saying that it is all in your head. These days are for the fear that stays after you have done what is sensible.',
       ],
+      caution:
+        'An app cannot tell you what a symptom means. Take anything new, severe or getting worse to a doctor.',
       practice: { id: 'making-room', hint: 'Work with the fear itself, and leave the symptom be.' },
       question: 'At what times of day do you watch your body most closely?',
     },
@@ -15,8 +17,9 @@ export const HEALTH_TRACK: Track = {
       title: 'The checking loop',
       lesson: [
         'Searching, pressing, measuring and asking all work, for a little while. Then the doubt returns, and since checking helped last time, you check again. The relief tends to get shorter as the habit grows.',
-        'Keep every check and appointment that your doctor asked for. It is the extra ones that feed the loop. You need not stop them all at once: putting one off for an hour shows you what the urge does when it is left alone.',
+        'It is the extra checks that feed the loop. You need not stop them all at once: putting one off for an hour shows you what the urge does when it is left alone.',
       ],
+      caution: 'Keep every check, medicine and appointment that your doctor asked for.',
       practice: {
         id: 'test-the-fear',
         hint: 'Put off one extra check, and predict what the urge will do.',

@@ -6,8 +6,10 @@ export const RELATIONSHIPS_TRACK: Track = {
       title: 'Filling the silence',
       lesson: [
         'When someone matters to you, a late reply or a flat voice leaves a gap, and worry is quick to fill it. Its story is nearly always about you, and nearly always bad.',
-        'The silence is a fact. The reason for it is a guess, until they tell you. If someone frightens or controls you, that is a different matter from worry, and you deserve help with it.',
+        'The silence is a fact. The reason for it is a guess, until they tell you. They have a whole day that you cannot see, with tiredness and troubles of its own.',
       ],
+      caution:
+        'If someone frightens or controls you, that is a different matter from worry, and you deserve help with it.',
       practice: { id: 'check-the-facts', hint: 'Use a recent moment when someone seemed distant.' },
       question: 'Which story do you usually tell yourself about a silence?',
     },

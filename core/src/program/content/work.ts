@@ -3,7 +3,7 @@ import type { Track } from '../day-content';
 export const WORK_TRACK: Track = {
   days: {
     4: {
-      title: 'From one email to losing your job',
+      title: 'The first link in the chain',
       lesson: [
         'Work worry moves in a chain. A short reply means they are annoyed, annoyed means a bad review, and a bad review means the end. It runs so fast that you feel only the last link.',
         'For the ending to come true, every link has to hold. Slow down and look at the first one. What did you see or hear, and what did your mind add?',

@@ -2,6 +2,7 @@ import {
   answerProblem,
   type DayContent,
   type DayNumber,
+  isFocusedDay,
   LAST_DAY,
   type ProgramFocus,
   recordsOf,
@@ -16,15 +17,19 @@ import { useServices } from '../../shell/services';
 import { useDraft } from '../../shell/use-local-value';
 import { useSave } from '../../shell/use-save';
 import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { HelpOffer } from '../help/help-offer';
 import { AnswerField } from '../tools/answer-field';
 import { DayPractice } from './day-practice';
 import { Lesson } from './lesson';
 import { PastReflection } from './past-reflection';
 import { useProgramActions } from './use-program';
 import { WeekReview } from './week-review';
+import { WordedLesson } from './worded-lesson';
 
 function reflectionDraft(day: DayNumber): LocalValue<string> {
   return { key: `reflectionDraft.${day}`, schema: z.string(), fallback: '' };
@@ -51,28 +56,32 @@ export function OpenDay({ day, content, focus }: Props): ReactNode {
   const hasDraft = reflection !== '';
 
   function finishDay(): void {
-    const isSaved = save(() => {
-      actions.finishDay(day, reflection);
-      local.remove(reflectionDraft(day));
-    });
-    if (!isSaved) return;
+    if (!save(() => actions.finishDay(day, reflection))) return;
 
+    setReflection('');
     haptics.tap();
-    goBack();
   }
 
-  const footer = (!isFinished || hasDraft) && (
-    <Button
-      label={isFinished ? 'Save reflection' : `Finish day ${day}`}
-      disabled={answerProblem(reflection) !== undefined}
-      onPress={finishDay}
-    />
-  );
+  const footer =
+    isFinished && !hasDraft ? (
+      <DayDone day={day} />
+    ) : (
+      <Button
+        label={isFinished ? 'Save reflection' : `Finish day ${day}`}
+        disabled={answerProblem(reflection) !== undefined}
+        onPress={finishDay}
+      />
+    );
 
   return (
     <Screen title={`Day ${day} of ${LAST_DAY}`} footer={footer}>
       <Text variant="display">{content.title}</Text>
-      <Lesson paragraphs={content.lesson} />
+      {isFocusedDay(day) && focus ? (
+        <WordedLesson day={day} focus={focus} builtIn={content.lesson} />
+      ) : (
+        <Lesson paragraphs={content.lesson} />
+      )}
+      {content.caution !== undefined && <Notice message={content.caution} />}
       <DayPractice day={day} content={content} />
       <Section title="Reflect">
         {reflected.map((finish) => (
@@ -87,7 +96,24 @@ export function OpenDay({ day, content, focus }: Props): ReactNode {
           />
         )}
       </Section>
+      <HelpOffer texts={[reflection, ...reflected.map((finish) => finish.reflection)]} />
       {day === LAST_DAY && <WeekReview category={focus?.category ?? null} />}
     </Screen>
+  );
+}
+
+function DayDone({ day }: { day: DayNumber }): ReactNode {
+  const message =
+    day === LAST_DAY ? 'You have finished the last day.' : `You have finished day ${day}.`;
+
+  useAnnouncement(message);
+
+  return (
+    <>
+      <Text color="muted" centered>
+        {message}
+      </Text>
+      <Button kind="secondary" label="Done" onPress={goBack} />
+    </>
   );
 }

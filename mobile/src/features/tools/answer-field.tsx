@@ -14,16 +14,14 @@ interface Props {
 /** Where an answer, a note or a reflection is written. */
 export function AnswerField({ label, hint, value, error, onChange }: Props): ReactNode {
   return (
-    <>
-      <TextField
-        multiline
-        label={label}
-        hint={hint}
-        value={value}
-        limit={MAX_ANSWER_LENGTH}
-        error={error ?? answerProblem(value)}
-        onChangeText={onChange}
-      />
-    </>
+    <TextField
+      multiline
+      label={label}
+      hint={hint}
+      value={value}
+      limit={MAX_ANSWER_LENGTH}
+      error={error ?? answerProblem(value)}
+      onChangeText={onChange}
+    />
   );
 }

@@ -1,4 +1,10 @@
-import { type Exercise, EXERCISE_NAMES, labelledAnswers, type Step } from '@predictions/core';
+import {
+  type Exercise,
+  EXERCISE_NAMES,
+  labelledAnswers,
+  type Step,
+  writtenAnswers,
+} from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { Answers } from '../../../ui/answers';
@@ -7,6 +13,7 @@ import { ProgressBar } from '../../../ui/progress-bar';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { HelpOffer } from '../../help/help-offer';
 import { PlayerButtons } from './player-buttons';
 import type { Play } from './use-play';
 import { WorryInView } from './worry-in-view';
@@ -64,6 +71,7 @@ export function StepLayout({
       </Column>
       <Answers answers={recalled} />
       {children}
+      <HelpOffer texts={writtenAnswers(exercise, session.answers)} />
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import { EXERCISE_NAMES, labelledAnswers, predictionDraft } from '@predictions/core';
+import {
+  EXERCISE_NAMES,
+  labelledAnswers,
+  predictionDraft,
+  writtenAnswers,
+} from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { goBack } from '../../../shell/go-back';
@@ -7,6 +12,7 @@ import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { Screen } from '../../../ui/screen';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { HelpOffer } from '../../help/help-offer';
 import { DistressField } from '../distress-field';
 import { LogPredictionButton } from './log-prediction-button';
 import { PlayerButtons } from './player-buttons';
@@ -38,6 +44,7 @@ export function SummaryPage({ exercise, play, worryText }: Omit<StepProps, 'step
   return (
     <Screen title={EXERCISE_NAMES[exercise.id]} footer={footer}>
       <Intro title={TITLE} message={exercise.closing} />
+      <HelpOffer texts={writtenAnswers(exercise, session.answers)} />
       <WorryInView text={worryText} />
       <Answers answers={answers} />
       <DistressField value={session.distressAfter} onChange={play.rateDistress} />

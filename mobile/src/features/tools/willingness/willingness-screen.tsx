@@ -12,6 +12,7 @@ import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
+import { HelpOffer } from '../../help/help-offer';
 import { AnswerField } from '../answer-field';
 import { RatingSlider } from '../rating-slider';
 import { WillingnessHistory } from './willingness-history';
@@ -72,6 +73,7 @@ export function WillingnessScreen(): ReactNode {
           title="Noted"
           message="Willingness rises and falls. A low number is as useful to know as a high one."
         />
+        <HelpOffer texts={[note]} />
         <WillingnessHistory />
       </Screen>
     );
@@ -100,6 +102,7 @@ export function WillingnessScreen(): ReactNode {
         value={note}
         onChange={(next) => setDraft({ willingness, note: next })}
       />
+      <HelpOffer texts={[note]} />
       <WillingnessHistory />
     </Screen>
   );
