@@ -1,23 +1,35 @@
 import { DateTime } from 'luxon';
 
+import { MINUTE } from '../time';
+
 /** From `start` up to, but not including, `end`. */
 export interface Period {
   start: number;
   end: number;
 }
 
-export function isWithin(time: number, { start, end }: Period): boolean {
-  return time >= start && time < end;
+/** A week runs from Monday to Sunday. */
+type Unit = 'day' | 'week' | 'month';
+
+export function isWithin(time: number | null, { start, end }: Period): boolean {
+  return time !== null && time >= start && time < end;
 }
 
 /**
- * The local day, Monday-to-Sunday week or month that holds this time. Zone arithmetic is slow on a
- * phone, so call this once for a period and compare numbers for each worry.
+ * The local day, week or month that holds this time. Zone arithmetic is slow on a phone, so call
+ * this once for a period and compare numbers for each worry.
  */
-export function periodAround(time: number, unit: 'day' | 'week' | 'month', zone: string): Period {
-  const start = DateTime.fromMillis(time, { zone }).startOf(unit);
-  // Where a clock change skips midnight, a period starts at 01:00. The next one does not.
-  const end = start.plus({ [unit]: 1 }).startOf(unit);
+export function periodAround(time: number, unit: Unit, zone: string): Period {
+  const start = startOfPeriod(time, unit, zone);
+  const inTheNext = DateTime.fromMillis(start, { zone }).plus({ [unit]: 1 });
 
-  return { start: start.toMillis(), end: end.toMillis() };
+  return { start, end: startOfPeriod(inTheNext.toMillis(), unit, zone) };
+}
+
+export function startOfPeriod(time: number, unit: Unit, zone: string): number {
+  const midnight = DateTime.fromMillis(time, { zone }).startOf(unit);
+  // Where the clocks go back at 01:00, midnight comes twice. The period starts at the first.
+  const minutesRepeated = midnight.zone.offset(midnight.toMillis() - 1) - midnight.offset;
+
+  return midnight.toMillis() - Math.max(0, minutesRepeated) * MINUTE;
 }

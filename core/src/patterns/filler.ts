@@ -1,4 +1,4 @@
-import { eng as stopwords } from 'stopword';
+import { stopwords } from '@orama/stopwords/english';
 
 // Beyond grammar, these kinds of word fit a worry about anything, so they name no topic. Each form
 // is spelled out, because a stem would take topics with it: "news" with "new", "timer" with "time".

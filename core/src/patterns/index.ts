@@ -1,1 +1,3 @@
 export * from './patterns';
+export * from './sentences';
+export * from './track-record';

@@ -2,7 +2,7 @@ import { groupByCategory } from '../scoring/categories';
 import { type Score, scoreWorries } from '../scoring/score';
 import { DAY } from '../time';
 import { CATEGORIES, type Category, type Worry } from '../worry/worry';
-import { indexKeywords } from './keywords';
+import { byStrength, indexKeywords } from './keywords';
 
 export const MIN_PATTERN_WORRIES = 3;
 export const CATEGORY_PATTERN_DAYS = 30;
@@ -27,9 +27,14 @@ export function findPatterns(worries: readonly Worry[], now: number): Pattern[] 
 export function keywordPatterns(worries: readonly Worry[], limit: number): Pattern[] {
   return indexKeywords(worries)
     .filter(isRepeated)
-    .sort((first, second) => byMostWorries(first, second) || (first.stem < second.stem ? -1 : 1))
+    .sort(byStrength)
     .slice(0, limit)
     .map((keyword) => patternOf(`keyword:${keyword.stem}`, keyword.word, keyword.worries));
+}
+
+/** Half or more of its resolved worries did not happen. Below that, no rate is shown for it. */
+export function isMostlyFalseAlarms(score: Score): boolean {
+  return score.falseAlarmRate >= 0.5;
 }
 
 function categoryPatterns(worries: readonly Worry[], now: number): Pattern[] {
@@ -51,17 +56,9 @@ function largestCategories(worries: Worry[]): { category: Category; worries: Wor
 
   return CATEGORIES.map((category) => ({ category, worries: groups[category] }))
     .filter((group) => group.worries.length > 0)
-    .sort(byMostWorries);
+    .sort((first, second) => second.worries.length - first.worries.length);
 }
 
-interface Group {
-  worries: Worry[];
-}
-
-function isRepeated(group: Group): boolean {
+function isRepeated(group: { worries: Worry[] }): boolean {
   return group.worries.length >= MIN_PATTERN_WORRIES;
-}
-
-function byMostWorries(first: Group, second: Group): number {
-  return second.worries.length - first.worries.length;
 }

@@ -1,3 +1,4 @@
 export * from './categories';
+export * from './key-figures';
 export * from './score';
 export * from './sentences';

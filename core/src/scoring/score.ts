@@ -1,6 +1,8 @@
 import type { Outcome } from '../worry/worry';
 
-const OUTCOME_VALUES: Record<Outcome, number> = { happened: 1, partial: 0.5, not: 0 };
+// What an outcome is worth in percentage points. One that did not happen is worth none.
+const HAPPENED_POINTS = 100;
+const PARTIAL_POINTS = 50;
 
 export interface Scorable {
   probability: number;
@@ -15,6 +17,10 @@ export interface Score {
   falseAlarms: number;
   /** How many the probabilities said would happen. */
   expected: number;
+  /** The mean probability, from 0 to 1. */
+  predictedRate: number;
+  /** The share that happened, from 0 to 1. A partial outcome counts as half. */
+  actualRate: number;
   /** One minus the mean squared error, from 0 to 1. */
   calibration: number;
   /** The share that did not happen, from 0 to 1. */
@@ -25,33 +31,46 @@ export interface Score {
 
 /** Scores the resolved worries among these, unrounded. With none resolved there is no score. */
 export function scoreWorries(worries: readonly Scorable[]): Score | null {
-  const counts: Record<Outcome, number> = { happened: 0, partial: 0, not: 0 };
+  let happened = 0;
+  let partial = 0;
+  let falseAlarms = 0;
   // Summed in whole percentage points, so that the order of the worries cannot change a figure.
   let predictedPoints = 0;
   let squaredErrorPoints = 0;
 
-  for (const { probability, outcome } of worries) {
-    if (outcome === null) continue;
+  worries.forEach(({ probability, outcome }) => {
+    if (outcome === null) return;
 
-    const error = probability - 100 * OUTCOME_VALUES[outcome];
-    counts[outcome] += 1;
+    let error = probability;
+    if (outcome === 'not') {
+      falseAlarms += 1;
+    } else if (outcome === 'partial') {
+      partial += 1;
+      error -= PARTIAL_POINTS;
+    } else {
+      happened += 1;
+      error -= HAPPENED_POINTS;
+    }
+
     predictedPoints += probability;
     squaredErrorPoints += error * error;
-  }
+  });
 
-  const resolved = counts.happened + counts.partial + counts.not;
+  const resolved = happened + partial + falseAlarms;
   if (resolved === 0) return null;
 
-  const actualPoints = 100 * (counts.happened + counts.partial * OUTCOME_VALUES.partial);
+  const actualPoints = happened * HAPPENED_POINTS + partial * PARTIAL_POINTS;
 
   return {
     resolved,
-    happened: counts.happened,
-    partial: counts.partial,
-    falseAlarms: counts.not,
+    happened,
+    partial,
+    falseAlarms,
     expected: predictedPoints / 100,
+    predictedRate: predictedPoints / (100 * resolved),
+    actualRate: actualPoints / (100 * resolved),
     calibration: 1 - squaredErrorPoints / (100 * 100 * resolved),
-    falseAlarmRate: counts.not / resolved,
+    falseAlarmRate: falseAlarms / resolved,
     gap: (predictedPoints - actualPoints) / resolved,
   };
 }

@@ -1,8 +1,14 @@
+import { CATEGORY_LABELS } from '../worry/labels';
+import type { Category } from '../worry/worry';
 import type { Score } from './score';
 
-/** A fraction as a whole percentage: 0.684 is "68%". */
+/** A fraction as a whole percentage: 0.684 is 68. */
+export function wholePercent(fraction: number): number {
+  return Math.round(fraction * 100);
+}
+
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  return `${wholePercent(fraction)}%`;
 }
 
 /** A count with its noun: "1 worry", "3 worries". */
@@ -25,16 +31,26 @@ export function listInWords(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+export function categoriesInWords(categories: readonly Category[]): string {
+  return listInWords(categories.map((category) => CATEGORY_LABELS[category]));
+}
+
 /** "You expected about 7 of these 10 to happen. 1 did." */
 export function headlineSentence(score: Score): string {
   if (score.resolved === 1) {
     return `You gave this worry ${formatPercent(score.expected)}. ${onlyOutcomeSentence(score)}`;
   }
 
-  const expected = Math.round(score.expected);
-  const howMany = expected === 0 ? 'almost none' : `about ${expected}`;
+  const howMany = expectedInWords(score);
 
   return `You expected ${howMany} of these ${score.resolved} to happen. ${actualSentence(score)}`;
+}
+
+/** "about 7" or "almost none". */
+export function expectedInWords(score: Score): string {
+  const expected = Math.round(score.expected);
+
+  return expected === 0 ? 'almost none' : `about ${expected}`;
 }
 
 /** "1 did.", "None did." or "1 did, and 2 partly did." */
@@ -59,4 +75,26 @@ export function falseAlarmSentence({ falseAlarms, resolved }: Score): string {
   if (falseAlarms === 0) return `None of your ${resolved} resolved worries was a false alarm.`;
 
   return `${falseAlarms} of your ${resolved} resolved worries didn't happen.`;
+}
+
+/** The gap in whole points, with its sign: "+42", "0" or "−8". */
+export function formatGap(gap: number): string {
+  const points = wholePoints(gap);
+  if (points === 0) return '0';
+
+  return gap > 0 ? `+${points}` : `−${points}`;
+}
+
+export function gapSentence({ gap }: Score): string {
+  const points = wholePoints(gap);
+  const distance = countOf(points, 'point');
+
+  if (points === 0) return 'On average, your predictions matched what happened.';
+  if (gap > 0) return `Your predictions ran ${distance} above what happened.`;
+
+  return `Things happened more often than you predicted, by ${distance}.`;
+}
+
+function wholePoints(gap: number): number {
+  return Math.round(Math.abs(gap));
 }

@@ -1,4 +1,5 @@
-import { countWorries, listInWords } from '../scoring/sentences';
+import type { CategoryScore } from '../scoring/categories';
+import { categoriesInWords, countWorries, formatPercent, listInWords } from '../scoring/sentences';
 import type { WeeklyReport } from './weekly-report';
 
 /** "Tuesday was your busiest day, with 3 of the week's 7 worries." A tie names every tied day. */
@@ -13,4 +14,16 @@ export function busiestDaySentence({ busiestDays, days, logged }: WeeklyReport):
   }
 
   return `${names} were your busiest days, with ${countWorries(most)} each.`;
+}
+
+export function closestCategorySentence(categories: readonly CategoryScore[]): string {
+  const best = Math.max(...categories.map(({ score }) => score.calibration));
+  const closest = categories.filter(({ score }) => score.calibration === best);
+  const names = categoriesInWords(closest.map(({ category }) => category));
+
+  if (closest.length === categories.length) {
+    return `Your accuracy was ${formatPercent(best)} in ${names}.`;
+  }
+
+  return `Your predictions came closest in ${names}, at ${formatPercent(best)}.`;
 }

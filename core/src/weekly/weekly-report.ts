@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 import { isWithin, type Period, periodAround } from '../insights/calendar';
 import { type CategoryScore, scoreByCategory } from '../scoring/categories';
 import { type Score, scoreWorries } from '../scoring/score';
@@ -36,9 +38,13 @@ export interface WeeklyReport {
 
 /** The last whole Monday to Sunday before this time. */
 export function lastWeek(now: number, zone: string): Period {
-  const thisWeek = periodAround(now, 'week', zone);
+  return earlierWeek(1, now, zone);
+}
 
-  return periodAround(thisWeek.start - 1, 'week', zone);
+export function earlierWeek(weeksAgo: number, now: number, zone: string): Period {
+  const then = DateTime.fromMillis(now, { zone }).minus({ weeks: weeksAgo });
+
+  return periodAround(then.toMillis(), 'week', zone);
 }
 
 export function weeklyReport(
@@ -47,9 +53,7 @@ export function weeklyReport(
   zone: string,
 ): WeeklyReport {
   const created = worries.filter(({ createdAt }) => isWithin(createdAt, week));
-  const resolved = worries.filter(
-    ({ resolvedAt }) => resolvedAt !== null && isWithin(resolvedAt, week),
-  );
+  const resolved = worries.filter(({ resolvedAt }) => isWithin(resolvedAt, week));
 
   const days = countByDay(created, week, zone);
   const most = Math.max(...days.map((day) => day.logged));
@@ -71,7 +75,7 @@ function countByDay(created: WorryFacts[], week: Period, zone: string): DayCount
   let midnight = week.start;
 
   for (const weekday of WEEKDAYS) {
-    const day = { start: midnight, end: periodAround(midnight, 'day', zone).end };
+    const day = periodAround(midnight, 'day', zone);
     const logged = created.filter(({ createdAt }) => isWithin(createdAt, day)).length;
 
     counts.push({ weekday, logged });

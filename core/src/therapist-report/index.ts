@@ -1,0 +1,4 @@
+export * from './csv';
+export * from './page/page';
+export * from './range';
+export * from './report';

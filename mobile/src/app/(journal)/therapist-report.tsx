@@ -1,0 +1,1 @@
+export { TherapistReportScreen as default } from '../../features/therapist-report/therapist-report-screen';

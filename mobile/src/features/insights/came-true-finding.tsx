@@ -1,0 +1,38 @@
+import {
+  type CameTrue,
+  cameTrueSentence,
+  COMPARISON_LABELS,
+  COMPARISONS,
+  countWorries,
+} from '@predictions/core';
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { Finding } from './finding';
+import { Measure } from './measure';
+
+export function CameTrueFinding({ cameTrue }: { cameTrue: CameTrue }): ReactNode {
+  const { total, rated, counts } = cameTrue;
+
+  return (
+    <Finding
+      title="When it did happen"
+      sentence={cameTrueSentence(cameTrue)}
+      basis={`${countWorries(total)} came true, wholly or partly. You said how it went for ${rated}.`}
+    >
+      {COMPARISONS.map((comparison) => (
+        <Column key={comparison} gap="xs" accessible>
+          <Row spread>
+            <Text variant="caption">{COMPARISON_LABELS[comparison]}</Text>
+            <Text variant="label">{counts[comparison]}</Text>
+          </Row>
+          <Measure
+            fraction={counts[comparison] / rated}
+            color={comparison === 'better' ? 'accent' : 'outline'}
+          />
+        </Column>
+      ))}
+    </Finding>
+  );
+}
