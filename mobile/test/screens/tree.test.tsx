@@ -1,10 +1,12 @@
 import { aDueWorry, aResolvedWorry, NOW, several } from '@predictions/core/test/support/worries';
+import { createStandInBiometrics } from '@predictions/dev-mobile/stand-ins/biometrics';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { goBack, happen, tap } from '../../../test/support/app/gestures';
 import { openApp } from '../../../test/support/app/open-app';
 import { playingAnimations } from '../../../test/support/app/playing-animations';
+import { APP_LOCK_ENABLED } from '../../src/features/privacy/app-lock';
 
 const falseAlarms = (count) => several(count, () => aResolvedWorry());
 const sprouted = { milestone: [{ id: 'milestone-5', threshold: 5, reachedAt: NOW, seen: true }] };
@@ -106,6 +108,22 @@ describe('a milestone', () => {
     expect(playingAnimations()).toEqual([]);
 
     await happen(() => lifecycle.become('active'));
+
+    expect(playingAnimations()).toHaveLength(1);
+  });
+
+  test('waits until the app is unlocked', async () => {
+    const biometrics = createStandInBiometrics();
+    biometrics.answerWith('declined');
+    const app = await openApp({
+      worries: falseAlarms(5),
+      services: { biometrics },
+      prepare: ({ local }) => local.set(APP_LOCK_ENABLED, true),
+    });
+    expect(milestonesOf(app)).toEqual([]);
+
+    biometrics.answerWith('confirmed');
+    await tap('Unlock');
 
     expect(playingAnimations()).toHaveLength(1);
   });
