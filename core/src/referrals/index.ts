@@ -1,0 +1,3 @@
+export * from './invitations';
+export * from './invite-code';
+export * from './links';

@@ -1,0 +1,44 @@
+import { INVITE_PATH, readInviteCode } from '@predictions/core';
+import { z } from 'zod';
+
+import type { App } from '../http/app';
+import type { Services } from '../services';
+import { invitePage } from './invite-page';
+
+export function inviteLinkRoutes(app: App, { publishedApp }: Services): void {
+  const { apple, google } = publishedApp;
+
+  // It never looks the code up, so it cannot tell anyone whether an account exists.
+  app.get(`${INVITE_PATH}:code`, {
+    schema: { hide: true, params: z.object({ code: z.string() }) },
+    handler(request, reply) {
+      const code = readInviteCode(request.params.code);
+
+      return reply
+        .status(code === null ? 404 : 200)
+        .type('text/html; charset=utf-8')
+        .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
+        .header('referrer-policy', 'no-referrer')
+        .send(invitePage(publishedApp, code));
+    },
+  });
+
+  app.get('/.well-known/apple-app-site-association', { schema: { hide: true } }, () => ({
+    applinks: {
+      details: [
+        { appIDs: [`${apple.teamId}.${apple.bundleId}`], components: [{ '/': `${INVITE_PATH}*` }] },
+      ],
+    },
+  }));
+
+  app.get('/.well-known/assetlinks.json', { schema: { hide: true } }, () => [
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: google.packageName,
+        sha256_cert_fingerprints: google.fingerprints,
+      },
+    },
+  ]);
+}
