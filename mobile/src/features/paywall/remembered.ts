@@ -4,6 +4,7 @@ import {
   type UnverifiedPurchase,
   unverifiedPurchaseSchema,
 } from '@predictions/core';
+import { z } from 'zod';
 
 import type { LocalValue } from '../../data/local-values';
 
@@ -18,4 +19,10 @@ export const UNVERIFIED_PURCHASE: LocalValue<UnverifiedPurchase | null> = {
   key: 'billing.unverified-purchase',
   schema: unverifiedPurchaseSchema,
   fallback: null,
+};
+
+export const HAS_SEEN_PAYWALL: LocalValue<boolean> = {
+  key: 'billing.has-seen-paywall',
+  schema: z.boolean(),
+  fallback: false,
 };

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { CheckingSubscription, useIsLockInDoubt } from './checking';
 import { useAllows } from './use-allows';
 
 interface Props {
@@ -14,7 +15,11 @@ interface Props {
 
 /** Goes around a whole screen. */
 export function RequiresSubscription({ feature, children }: Props): ReactNode {
-  if (useAllows(feature)) return children;
+  const isAllowed = useAllows(feature);
+  const isLockInDoubt = useIsLockInDoubt();
+
+  if (isAllowed) return children;
+  if (isLockInDoubt) return <CheckingSubscription />;
 
   switch (feature) {
     case 'journal':

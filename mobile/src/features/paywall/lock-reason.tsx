@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { useAccount } from '../../shell/account';
+import { useLocalValue } from '../../shell/use-local-value';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { KNOWN_ENTITLEMENT, UNVERIFIED_PURCHASE } from './remembered';
+import { STORES } from './stores';
+import { useAllows } from './use-allows';
+import { useManageSubscription } from './use-subscription';
+
+/** Tells someone who may be paying already why the app is locked, so that they do not buy twice. */
+export function LockReason(): ReactNode {
+  const { local } = useAccount();
+  const entitlement = useLocalValue(local, KNOWN_ENTITLEMENT)?.entitlement;
+  const unverified = useLocalValue(local, UNVERIFIED_PURCHASE);
+  const isSubscribed = useAllows('newWorry');
+  const manageSubscription = useManageSubscription();
+
+  if (isSubscribed) return null;
+  if (!unverified && entitlement?.status === 'none') return null;
+
+  if (unverified || entitlement?.status !== 'expired') {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        title="We can't check your subscription"
+        message="If you have one, there's no need to buy again. It will unlock when this phone reaches our server."
+      />
+    );
+  }
+
+  const { renewal, store } = entitlement;
+  if (renewal !== 'payment_failed' && renewal !== 'paused') {
+    return (
+      <Notice
+        title="Your subscription has ended"
+        message="You can still read, resolve and export your worries, and use the exercises."
+      />
+    );
+  }
+
+  return (
+    <Notice
+      tone="attention"
+      icon="card-outline"
+      title={renewal === 'paused' ? 'Your subscription is paused' : "A payment didn't go through"}
+      message={`There's no need to buy again. You can pick it up in ${STORES[store].name}.`}
+    >
+      <Button label="Manage subscription" onPress={manageSubscription} />
+    </Notice>
+  );
+}
