@@ -4,19 +4,19 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
 const { values } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });
-const port = process.env.PORT ?? '3000';
 
 // The dev server signs anyone in, so it is on the network only when a phone must reach it.
 const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
-  env: { ...process.env, HOST: values.phone ? '0.0.0.0' : '127.0.0.1', PORT: port },
+  env: { ...process.env, HOST: values.phone ? '0.0.0.0' : '127.0.0.1' },
   stdio: ['ignore', 'pipe', 'inherit'],
 });
 server.on('exit', (code) => process.exit(code ?? 0));
 process.on('exit', () => server.kill());
 
-// Its first line says that it is listening. Waiting for it keeps a failure to one line.
+// Its first line says where it is listening. Waiting for it keeps a failure to one line.
 server.stdout.pipe(process.stdout);
-await once(server.stdout, 'data');
+const firstLine = String(await once(server.stdout, 'data'));
+const port = /:(\d+)$/m.exec(firstLine)?.[1];
 
 // Expo gets the terminal, for its QR code and its keys.
 const expoCli = fileURLToPath(import.meta.resolve('expo/bin/cli'));

@@ -1,7 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
-
+import { launchChromium } from '../chromium';
 import { ICONS, iconSvg } from './icons';
 import { lottieAnimation } from './lottie/animation';
 import type { Part } from './part';
@@ -43,8 +42,7 @@ async function drawTree(): Promise<void> {
 }
 
 async function drawIcons(): Promise<void> {
-  const executablePath = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
 
   try {
     const page = await browser.newPage();
