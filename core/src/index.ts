@@ -4,6 +4,7 @@ export * from './companion';
 export * from './crisis';
 export * from './exercises';
 export * from './export';
+export * from './help';
 export * from './insights';
 export * from './patterns';
 export * from './program';

@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 
 import { createRecordingAppleTokens, type RecordingAppleTokens } from './stand-ins/apple-tokens';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
+import { scriptedModel } from './stand-ins/companion-model';
 import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
 import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
 import { EXAMPLE_APP } from './stand-ins/published-app';
@@ -21,6 +22,7 @@ export const DEV_LIMITS: Limits = {
   requestsPerMinutePerAddress: 10_000_000,
   requestsPerMinutePerAccount: 10_000_000,
   signInsPerMinutePerAddress: 10_000_000,
+  chatsPerMinutePerAccount: 10_000_000,
 };
 
 export interface DevServices extends Services {
@@ -46,6 +48,7 @@ export async function createDevServices(databaseUrl: string, log: Logger): Promi
     identityVerifier: trustingIdentityVerifier,
     appleTokens: createRecordingAppleTokens(),
     deletionList: createMemoryDeletionList(),
+    companionModel: scriptedModel,
     publishedApp: EXAMPLE_APP,
     receiptVerifiers: createStandInReceiptVerifiers(clock),
   };

@@ -1,3 +1,5 @@
+import { companionEnvironmentSchema } from '@predictions/server/src/companion/environment';
+import { createHostedModel } from '@predictions/server/src/companion/hosted-model';
 import { migrate } from '@predictions/server/src/database/migrate';
 import { readEnvironmentOrExit } from '@predictions/server/src/environment/read-environment';
 import { portVariable } from '@predictions/server/src/environment/variables';
@@ -28,6 +30,9 @@ try {
 // Unlike the production log, this one shows only trouble, and shows errors whole.
 const log = pino({ level: 'warn', base: null, timestamp: false }, process.stderr);
 const services = await createDevServices(databaseUrl, log);
+if (process.env.COMPANION_MODEL_URL) {
+  services.companionModel = createHostedModel(readEnvironmentOrExit(companionEnvironmentSchema));
+}
 
 await migrate(services.database);
 const app = await buildDevServer(services);

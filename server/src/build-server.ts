@@ -1,6 +1,7 @@
 import { requireSession } from './accounts/require-session';
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { billingRoutes, storeNotificationRoutes } from './billing/routes';
+import { companionRoutes } from './companion/routes';
 import { addScope, type App } from './http/app';
 import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health-routes';
@@ -29,6 +30,7 @@ export async function addAreas(app: App, services: Services): Promise<void> {
 
     accountRoutes(signedIn, services);
     billingRoutes(signedIn, services);
+    companionRoutes(signedIn, services);
     referralRoutes(signedIn, services);
     syncRoutes(signedIn, services);
     worryRoutes(signedIn, services);

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@predictions/core';
+import { CHAT_TIMEOUT, DAY, MINUTE, SECOND } from '@predictions/core';
 
 /** For any route that states no limit of its own. */
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -8,6 +8,7 @@ export interface Limits {
   requestsPerMinutePerAddress: number;
   requestsPerMinutePerAccount: number;
   signInsPerMinutePerAddress: number;
+  chatsPerMinutePerAccount: number;
   /** Tombstones count, since they are kept as long as the account. */
   recordsPerAccount: number;
   sealedBytesPerAccount: number;
@@ -16,6 +17,8 @@ export interface Limits {
   sessionTokenLifetime: number;
   /** In milliseconds, counted from the session's last refresh. */
   refreshTokenLifetime: number;
+  /** In milliseconds. */
+  modelTimeout: number;
 }
 
 export const PRODUCTION_LIMITS: Limits = {
@@ -23,10 +26,13 @@ export const PRODUCTION_LIMITS: Limits = {
   requestsPerMinutePerAddress: 3000,
   requestsPerMinutePerAccount: 600,
   signInsPerMinutePerAddress: 60,
+  chatsPerMinutePerAccount: 60,
   // Ten years of chatting up to the daily limit would make 365,000.
   recordsPerAccount: 500_000,
   sealedBytesPerAccount: 500_000_000,
   sessionsPerAccount: 50,
   sessionTokenLifetime: 15 * MINUTE,
   refreshTokenLifetime: 365 * DAY,
+  // Leaves time for the answer to reach the phone before it gives up.
+  modelTimeout: CHAT_TIMEOUT - SECOND,
 };

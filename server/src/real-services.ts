@@ -3,6 +3,7 @@ import { openDeletionList } from './accounts/deletion-list';
 import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
 import { createReceiptVerifiers } from './billing/real-verifiers';
 import { systemClock } from './clock';
+import { createHostedModel } from './companion/hosted-model';
 import { databaseOn } from './database/database';
 import { openPool } from './database/pool';
 import type { Environment } from './environment/environment';
@@ -37,6 +38,7 @@ export async function createRealServices(environment: Environment): Promise<Serv
       privateKey: environment.APPLE_SIGN_IN_PRIVATE_KEY,
     }),
     deletionList: await openDeletionList(environment.DELETED_ACCOUNTS_FILE),
+    companionModel: createHostedModel(environment),
     publishedApp: publishedAppFrom(environment),
     receiptVerifiers: createReceiptVerifiers(environment),
   };

@@ -7,6 +7,7 @@ import type { DeletionList } from './accounts/deletion-list';
 import type { IdentityVerifier } from './accounts/identity-verifier';
 import type { ReceiptVerifier } from './billing/receipt-verifier';
 import type { Clock } from './clock';
+import type { CompanionModel } from './companion/companion-model';
 import type { Database } from './database/database';
 import type { Limits } from './limits';
 import type { Monitor } from './monitoring/monitor';
@@ -26,6 +27,7 @@ export interface Services {
   identityVerifier: IdentityVerifier;
   appleTokens: AppleTokens;
   deletionList: DeletionList;
+  companionModel: CompanionModel;
   publishedApp: PublishedApp;
   receiptVerifiers: Record<StoreId, ReceiptVerifier>;
 }

@@ -17,6 +17,7 @@ import { createStandInMonitoring } from './monitoring';
 import { createStandInNetwork } from './network';
 import { createStandInScreenPrivacy } from './screen-privacy';
 import { createStandInPrinter } from './printer';
+import { createStandInRegion } from './region';
 import { createStandInSecureStore } from './secure-store';
 import { createStandInShareSheet } from './share-sheet';
 import { createStandInStorage } from './storage';
@@ -48,6 +49,7 @@ export function createStandInServices(serverUrl: string): Services {
     network,
     screenPrivacy: createStandInScreenPrivacy(),
     printer: createStandInPrinter(),
+    region: createStandInRegion(),
     secureStore: createStandInSecureStore(),
     shareSheet: createStandInShareSheet(),
     splashScreen: { hide: () => undefined },

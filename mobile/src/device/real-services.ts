@@ -17,6 +17,7 @@ import { startMonitoring } from './monitoring';
 import { createNetwork } from './network';
 import { screenPrivacy } from './screen-privacy';
 import { printer } from './printer';
+import { region } from './region';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 import { holdSplashScreen } from './splash-screen';
@@ -45,6 +46,7 @@ export function createRealServices(config: Config): Services {
     network: createNetwork(config.serverUrl),
     screenPrivacy,
     printer,
+    region,
     secureStore,
     shareSheet,
     splashScreen: holdSplashScreen(),

@@ -34,7 +34,9 @@ export function containCrash({ children }: Props): ReactElement {
 function CrashPage({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { monitoring } = useServices();
 
-  useEffect(() => monitoring.report(error), [monitoring, error]);
+  useEffect(() => {
+    monitoring.report(error);
+  }, [monitoring, error]);
 
   return (
     <TroublePage

@@ -35,6 +35,7 @@ function RootStack(): ReactNode {
     <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(journal)" options={{ headerShown: false }} />
+        <Stack.Screen name="safety-plan" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="onboarding/index" />
@@ -42,6 +43,7 @@ function RootStack(): ReactNode {
         <Stack.Screen name="onboarding/insight" />
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
+      <Stack.Screen name="help" options={{ headerRight: undefined }} />
     </Stack>
   );
 }

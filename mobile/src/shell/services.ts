@@ -14,6 +14,7 @@ import type { Monitoring } from '../device/monitoring';
 import type { ScreenPrivacy } from '../device/screen-privacy';
 import type { Printer } from '../device/printer';
 import type { ShareSheet } from '../device/share-sheet';
+import type { Region } from '../device/region';
 import type { SplashScreen } from '../device/splash-screen';
 import type { ViewCapture } from '../device/view-capture';
 import type { Store } from '../device/store';
@@ -34,6 +35,7 @@ export interface Services extends DataServices {
   screenPrivacy: ScreenPrivacy;
   printer: Printer;
   shareSheet: ShareSheet;
+  region: Region;
   splashScreen: SplashScreen;
   viewCapture: ViewCapture;
   store: Store;

@@ -39,6 +39,11 @@ function JournalTabs(): ReactNode {
         name="insights"
         options={tab('Insights', 'stats-chart-outline', 'stats-chart')}
       />
+      <Tabs.Screen name="tools" options={tab('Tools', 'compass-outline', 'compass')} />
+      <Tabs.Screen
+        name="companion"
+        options={tab('Companion', 'chatbubbles-outline', 'chatbubbles')}
+      />
     </Tabs>
   );
 }

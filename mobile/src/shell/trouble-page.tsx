@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { CrisisLines } from '../features/help/crisis-lines';
 import { Button } from '../ui/button';
 import { Intro } from '../ui/intro';
 import { GUTTER, space, themedStyles } from '../ui/theme';
@@ -21,6 +22,7 @@ export function TroublePage({ title, message, onRetry }: Props): ReactNode {
       <ScrollView contentContainerStyle={styles.content}>
         <Intro icon="leaf-outline" title={title} message={message} />
         <Button label="Try again" onPress={onRetry} />
+        <CrisisLines />
       </ScrollView>
     </SafeAreaView>
   );

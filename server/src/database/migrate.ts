@@ -2,6 +2,7 @@ import { type Migration, Migrator } from 'kysely';
 
 import { accountsMigration } from '../accounts/migration';
 import { billingMigration } from '../billing/migration';
+import { companionMigration } from '../companion/migration';
 import { referralsMigration } from '../referrals/migration';
 import { syncMigration } from '../sync/migration';
 import type { Database } from './database';
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-sync': syncMigration,
   '003-billing': billingMigration,
   '004-referrals': referralsMigration,
+  '005-companion': companionMigration,
 };
 
 /** Several processes can call this at once: the migrator holds an advisory lock. */

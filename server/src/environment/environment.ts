@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { accountVariables } from '../accounts/environment';
 import { billingVariables } from '../billing/environment';
+import { companionEnvironmentSchema } from '../companion/environment';
 import { referralVariables } from '../referrals/environment';
 import { databaseUrlVariable, listVariable, portVariable } from './variables';
 
@@ -22,6 +23,7 @@ export const environmentSchema = z.object({
   SENTRY_TRACES_SAMPLE_RATE: z.coerce.number().min(0).max(1).default(0.01),
   ...accountVariables,
   ...billingVariables,
+  ...companionEnvironmentSchema.shape,
   ...referralVariables,
 });
 

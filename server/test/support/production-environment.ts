@@ -19,6 +19,8 @@ export function productionEnvironment(databaseUrl: string, scratchFolder: string
     APPLE_SIGN_IN_KEY_ID: 'KEY1234567',
     APPLE_SIGN_IN_PRIVATE_KEY: privateKeyPem,
     GOOGLE_CLIENT_IDS: 'web-client,ios-client',
+    COMPANION_MODEL_URL: 'http://model.invalid/v1',
+    COMPANION_MODEL_NAME: 'companion',
     ...storeVariables(privateKeyPem),
   };
 }

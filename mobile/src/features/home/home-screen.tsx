@@ -10,6 +10,7 @@ import { Divider } from '../../ui/divider';
 import { List, ListRow } from '../../ui/list';
 import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
+import { TodayInProgram } from '../program/program-card';
 import { JournalNotices } from '../recovery/journal-notices';
 import { ScoreSummary } from '../scores/score-summary';
 import { MilestoneCelebration } from '../tree/milestone-celebration';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactNode {
 
   const after = (
     <>
+      <TodayInProgram />
       {score && (
         <List>
           <ListRow

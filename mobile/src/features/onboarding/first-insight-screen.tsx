@@ -6,6 +6,7 @@ import { useLocalValue } from '../../shell/use-local-value';
 import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
+import { HelpOffer } from '../help/help-offer';
 import { FIRST_WORRY } from './answers';
 import { NotMedicalNotice } from './not-medical-notice';
 import { ResearchCard } from './research-card';
@@ -22,6 +23,7 @@ export function FirstInsightScreen(): ReactNode {
       footer={<Button label="Continue" onPress={() => router.navigate('/sign-in')} />}
     >
       <Intro title="Worries often overshoot" message={message} />
+      {firstWorry && <HelpOffer texts={Object.values(firstWorry.words)} />}
       <ResearchCard />
       <NotMedicalNotice />
     </Screen>

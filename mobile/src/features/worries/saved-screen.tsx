@@ -5,7 +5,9 @@ import { goBack } from '../../shell/go-back';
 import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
+import { HelpOffer } from '../help/help-offer';
 import { TrackRecord } from '../insights/track-record';
+import { WorryExercises } from '../tools/worry-exercises';
 import { PredictionCard } from './prediction-card';
 import { RoutedWorry } from './routed-worry';
 
@@ -20,8 +22,10 @@ function Saved({ worry }: { worry: Worry }): ReactNode {
         title="It's written down"
         message="You don't have to keep hold of it. It will be here when it's time to check."
       />
+      {worry.words && <HelpOffer texts={Object.values(worry.words)} />}
       <PredictionCard worry={worry} />
       <TrackRecord worry={worry} />
+      <WorryExercises worry={worry} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { useSave } from '../../../shell/use-save';
 import { ChoiceChips } from '../../../ui/chips';
 import { TextField } from '../../../ui/text-field';
 import { showToast } from '../../../ui/toast';
+import { HelpOffer } from '../../help/help-offer';
 
 const COMPARISON_OPTIONS = COMPARISONS.map((value) => ({ value, label: COMPARISON_LABELS[value] }));
 
@@ -62,6 +63,7 @@ export function CopingQuestions({ worry }: { worry: Worry }): ReactNode {
         error={problem}
         onChangeText={setCoping}
       />
+      <HelpOffer texts={[coping]} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Card } from '../../../ui/card';
 import { Intro } from '../../../ui/intro';
 import { Screen } from '../../../ui/screen';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { HelpOffer } from '../../help/help-offer';
 import { ScoreSummary } from '../../scores/score-summary';
 import { CopingQuestions } from './coping-questions';
 import { noteDraft } from './note-draft';
@@ -56,6 +57,7 @@ export function JustResolved({ worry }: { worry: Resolved<Worry> }): ReactNode {
   return (
     <Screen title="Resolved" footer={footer}>
       <Intro {...intro} />
+      {worry.reflection && <HelpOffer texts={[worry.reflection.note]} />}
       {worry.outcome === 'not' ? <ScoreSoFar /> : <CopingQuestions worry={worry} />}
     </Screen>
   );

@@ -21,7 +21,9 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { TextField } from '../../../ui/text-field';
+import { HelpOffer } from '../../help/help-offer';
 import { TrackRecord } from '../../insights/track-record';
+import { WorryExercises } from '../../tools/worry-exercises';
 import { PredictionCard } from '../prediction-card';
 import { DeleteWorryButton } from './delete-worry-button';
 import { noteDraft } from './note-draft';
@@ -68,6 +70,7 @@ export function OpenWorry({ worry, onResolved }: Props): ReactNode {
         <Countdown deadline={worry.deadline} now={now} />
         <TrackRecord worry={worry} />
         <ScenarioAnswers worry={worry} />
+        <WorryExercises worry={worry} />
         <DeleteWorryButton worry={worry} />
       </Screen>
     );
@@ -98,6 +101,7 @@ export function OpenWorry({ worry, onResolved }: Props): ReactNode {
         error={problem}
         onChangeText={setNote}
       />
+      <HelpOffer texts={[note]} />
       <ScenarioAnswers worry={worry} />
       <DeleteWorryButton worry={worry} />
     </Screen>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { List, ListRow } from '../../../ui/list';
 import { Section } from '../../../ui/section';
 import { TextField } from '../../../ui/text-field';
+import { HelpOffer } from '../../help/help-offer';
 import { SCENARIOS } from '../scenarios';
 
 const TITLE = 'Think it through';
@@ -44,6 +45,7 @@ export function ScenarioFields({ draft, problems, onEdit }: Props): ReactNode {
           onChangeText={(text) => onEdit({ [field]: text })}
         />
       ))}
+      <HelpOffer texts={[draft.worst, draft.best, draft.likely]} />
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { ChoiceChips } from '../../../ui/chips';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
+import { HelpOffer } from '../../help/help-offer';
 import { CATEGORY_OPTIONS } from '../categories';
 import { DeadlineField } from './deadline-field';
 import { ProbabilityField } from './probability-field';
@@ -48,6 +49,7 @@ export function WorryFormScreen({ title, intro, after, ...options }: Props): Rea
         error={problems.text}
         onChangeText={(text) => edit({ text })}
       />
+      <HelpOffer texts={[draft.text]} />
       <ChoiceChips
         label="What is it about?"
         options={CATEGORY_OPTIONS}
