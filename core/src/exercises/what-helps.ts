@@ -1,4 +1,5 @@
 import { countOf } from '../scoring/sentences';
+import { HOUR } from '../time';
 import { type ExerciseSession, MAX_RATING } from './exercise-session';
 import { EXERCISE_IDS, type ExerciseId } from './names';
 
@@ -9,6 +10,11 @@ export interface Relief {
   rated: number;
   /** In points of distress. It is negative when distress rose. */
   averageDrop: number;
+}
+
+/** Two ratings that are further apart than this say little about the exercise between them. */
+export function isSameSitting({ startedAt }: ExerciseSession, now: number): boolean {
+  return now - startedAt <= HOUR;
 }
 
 /** Null when no session was rated both before and after. */

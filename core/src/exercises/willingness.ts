@@ -18,5 +18,5 @@ export function willingnessSentence(checkIns: readonly WillingnessCheckIn[]): st
   const last = formatRating(checkIns.at(-1)?.willingness ?? null);
   if (checkIns.length === 1) return `Your first check-in was ${first}.`;
 
-  return `Your last ${checkIns.length} check-ins began at ${first}. The latest is ${last}.`;
+  return `The first of these ${checkIns.length} check-ins was ${first}, and the latest is ${last}.`;
 }

@@ -7,6 +7,7 @@ export const FIRST_DAYS: Record<1 | 2 | 3, DayContent> = {
       'A smoke alarm makes the same noise for toast as for fire. Your body has an alarm like that. A fast heart, a tight chest and racing thoughts tell you that it has gone off. They cannot tell you what set it off.',
       "Nobody thinks clearly under a ringing alarm, so this week starts with the body. You don't have to feel calm. It is enough to slow down a little, so that you can choose what to do next.",
     ],
+    caution: 'For chest pain or breathlessness that is new or severe, get medical help first.',
     practice: {
       id: 'breathing',
       hint: 'Try it even if you feel fine. It is easier to find later if you have been there before.',

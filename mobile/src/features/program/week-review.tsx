@@ -23,15 +23,25 @@ export function WeekReview({ category }: { category: Category | null }): ReactNo
   const worries = useWorries();
   const week = useMemo(() => programWeek(records, worries, sessions), [records, worries, sessions]);
   const [bestTool] = useMemo(() => whatHelps(sessions), [sessions]);
+  const isQuiet = week.worriesLogged === 0 && week.score === null && week.exercisesDone === 0;
 
   return (
     <>
       <Section title="Your week" detail="Since you started the program.">
         <List>
-          <ListRow
-            icon="create-outline"
-            title={`${countOf(week.worriesLogged, 'worry', 'worries')} written down`}
-          />
+          {isQuiet && (
+            <ListRow
+              icon="leaf-outline"
+              title="Nothing to count this time"
+              detail="Reading and thinking it over are part of it too."
+            />
+          )}
+          {week.worriesLogged > 0 && (
+            <ListRow
+              icon="create-outline"
+              title={`${countOf(week.worriesLogged, 'worry', 'worries')} written down`}
+            />
+          )}
           {week.score && (
             <ListRow
               icon="checkmark-circle-outline"
@@ -39,11 +49,13 @@ export function WeekReview({ category }: { category: Category | null }): ReactNo
               detail={scoresHidden ? undefined : headlineSentence(week.score)}
             />
           )}
-          <ListRow
-            icon="footsteps-outline"
-            title={`${countOf(week.exercisesDone, 'exercise')} done`}
-            detail={week.relief ? reliefSentence(week.relief) : undefined}
-          />
+          {week.exercisesDone > 0 && (
+            <ListRow
+              icon="footsteps-outline"
+              title={`${countOf(week.exercisesDone, 'exercise')} done`}
+              detail={week.relief ? reliefSentence(week.relief) : undefined}
+            />
+          )}
         </List>
       </Section>
       <Section title="What to keep doing">

@@ -1,4 +1,4 @@
-import { formatRating, MAX_RATING } from '@predictions/core';
+import { formatRating } from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { Column, Row } from '../../ui/layout';
@@ -7,7 +7,11 @@ import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const LABEL = 'How distressed are you right now?';
-const RATINGS = Array.from({ length: MAX_RATING + 1 }, (_, rating) => rating);
+// Six thumb-sized targets just fit a row on the narrowest phone.
+const ROWS = [
+  [0, 1, 2, 3, 4, 5],
+  [6, 7, 8, 9, 10],
+];
 
 interface Props {
   value: number | null;
@@ -24,29 +28,32 @@ export function DistressField({ value, onChange }: Props): ReactNode {
       <Text variant="caption" color="muted">
         Optional. 0 is calm, and 10 is as bad as it gets.
       </Text>
-      <Row wrap role="radiogroup" aria-label={LABEL} style={styles.ratings}>
-        {RATINGS.map((rating) => (
-          <Touchable
-            key={rating}
-            role="radio"
-            label={formatRating(rating)}
-            aria-checked={rating === value}
-            onPress={() => onChange(rating === value ? null : rating)}
-            style={[styles.rating, rating === value && styles.chosen]}
-          >
-            <Text variant="label" color={rating === value ? 'onAccent' : 'text'}>
-              {rating}
-            </Text>
-          </Touchable>
+      <Column gap="xs" role="radiogroup" aria-label={LABEL}>
+        {ROWS.map((ratings) => (
+          <Row key={ratings[0]} gap="xs" style={styles.row}>
+            {ratings.map((rating) => (
+              <Touchable
+                key={rating}
+                role="radio"
+                label={formatRating(rating)}
+                aria-checked={rating === value}
+                onPress={() => onChange(rating === value ? null : rating)}
+                style={[styles.rating, rating === value && styles.chosen]}
+              >
+                <Text variant="label" color={rating === value ? 'onAccent' : 'text'}>
+                  {rating}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
         ))}
-      </Row>
+      </Column>
     </Column>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Six thumb-sized targets just fit a row on the narrowest phone.
-  ratings: { justifyContent: 'center', columnGap: 3, rowGap: space.xs },
+  row: { justifyContent: 'center' },
   rating: {
     width: '15.6%',
     alignItems: 'center',

@@ -8,7 +8,7 @@ export const EXERCISE_ICONS: Record<ExerciseId, IconName> = {
   grounding: 'hand-left-outline',
   willingness: 'sunny-outline',
   decatastrophizing: 'git-branch-outline',
-  'weigh-the-evidence': 'scale-outline',
+  'weigh-the-evidence': 'swap-horizontal-outline',
   'solve-or-shelve': 'file-tray-outline',
   'test-the-fear': 'flask-outline',
   'leaves-on-a-stream': 'leaf-outline',

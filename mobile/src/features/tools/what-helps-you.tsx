@@ -21,17 +21,17 @@ export function WhatHelpsYou(): ReactNode {
 
   const detail =
     ranking.length > 0
-      ? 'From your own ratings. An exercise can be worth doing even when distress stays.'
+      ? 'By your own ratings, the biggest drop first. An exercise can be worth doing even when distress stays.'
       : `Rate your distress before and after a tool ${MIN_RATED_SESSIONS} times, and it is ranked here.`;
 
   return (
     <Section title="What helps you" detail={detail}>
       <List>
-        {ranking.map((tool, index) => (
+        {ranking.map((tool) => (
           <ListRow
             key={tool.id}
             icon={EXERCISE_ICONS[tool.id]}
-            title={`${index + 1}. ${EXERCISE_NAMES[tool.id]}`}
+            title={EXERCISE_NAMES[tool.id]}
             detail={reliefSentence(tool)}
             onPress={() => router.navigate(exerciseHref(tool.id))}
           />

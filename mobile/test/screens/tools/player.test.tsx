@@ -131,6 +131,26 @@ describe('after the app is killed in the middle of a sentence', () => {
   });
 });
 
+test('an exercise that ends a day later asks for no second rating', async () => {
+  const app = await openApp({ at: '/grounding' });
+  await tap('Begin');
+
+  await happen(() => app.clock.advance({ days: 1 }));
+  await playSteps(app, EXERCISES.grounding.steps, {});
+
+  expect(screen.queryByText('How distressed are you right now?')).toBeNull();
+});
+
+test('an exercise that was left with nothing answered starts afresh', async () => {
+  const app = await openApp({ at: '/grounding' });
+  await tap('Begin');
+  await tap('Next');
+
+  await app.restart({ at: '/grounding' });
+
+  expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();
+});
+
 describe('TIPP', () => {
   test('cautions before the cold water', async () => {
     await openApp({ at: '/exercises/tipp' });

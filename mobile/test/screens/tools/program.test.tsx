@@ -100,6 +100,17 @@ describe('a reflection', () => {
     expect(screen.getByText('In my chest')).toBeOnTheScreen();
   });
 
+  test('can be deleted without undoing its day', async () => {
+    await openDay(1);
+    await type(FIRST_QUESTION, 'In my chest');
+    await tap('Finish day 1');
+
+    await tap('Delete reflection');
+
+    expect(screen.queryByText('In my chest')).toBeNull();
+    expect(screen.getByText('You have finished day 1.')).toBeOnTheScreen();
+  });
+
   test('brings an offer of help when it is worrying', async () => {
     await openDay(1);
     await type(FIRST_QUESTION, 'I want to kill myself');

@@ -73,7 +73,7 @@ describe('willingness', () => {
   async function checkIn(note, earlier = []) {
     const app = await openTools(earlier);
     await tap('Willingness');
-    await slide('How willing are you to have this feeling?', 2);
+    await slide('How willing are you to feel what you feel?', 2);
     await type('Note (optional)', note);
     await tap('Save');
 

@@ -22,9 +22,10 @@ export function storedBookmark(exerciseId: string): LocalValue<Bookmark | null> 
   };
 }
 
-/** Where this exercise was left, unless its session has since been deleted. */
+/** Where this exercise was left, unless nothing was answered or its session has been deleted. */
 export function waitingBookmark({ local, journal }: Account, exerciseId: string): Bookmark | null {
   const bookmark = local.get(storedBookmark(exerciseId));
+  if (bookmark === null || Object.keys(bookmark.session.answers).length === 0) return null;
 
-  return bookmark && journal.has('exerciseSession', bookmark.session.id) ? bookmark : null;
+  return journal.has('exerciseSession', bookmark.session.id) ? bookmark : null;
 }

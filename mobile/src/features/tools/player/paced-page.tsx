@@ -2,8 +2,6 @@ import { cueAt, type PacedStep, SECOND, WORRY_STEP } from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../ui/button';
-import { Column } from '../../../ui/layout';
-import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { Scene } from '../scenes/scene';
@@ -36,24 +34,17 @@ export function PacedPage(props: StepProps<PacedStep>): ReactNode {
         )
       }
       onSkip={isFinished ? undefined : play.next}
+      caution={step.kind === 'timed' && isReady ? step.caution : undefined}
+      hidesPrompt={step.kind === 'animated' && !isReady}
       {...props}
     >
-      {isReady && step.kind === 'timed' && step.caution !== undefined && (
-        <Notice
-          tone="attention"
-          icon="warning-outline"
-          title="Not for everyone"
-          message={step.caution}
-        />
-      )}
-      <Column gap="lg" align="center">
-        <Scene step={step} stopwatch={stopwatch} thought={thought} />
+      <Scene step={step} stopwatch={stopwatch} thought={thought}>
         {!isReady && (
           <Text variant="statement" centered>
             {cue}
           </Text>
         )}
-      </Column>
+      </Scene>
     </StepLayout>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 
 import { Answers } from '../../../ui/answers';
 import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -28,6 +29,10 @@ export interface StepProps<Kind extends Step = Step> {
 interface Props extends StepProps {
   mainButton: ReactNode;
   onSkip?: () => void;
+  /** Comes before the guidance, so that it is read first at any text size. */
+  caution?: string;
+  /** Leaves the whole screen to a scene. */
+  hidesPrompt?: boolean;
   children: ReactNode;
 }
 
@@ -39,6 +44,8 @@ export function StepLayout({
   worryText,
   mainButton,
   onSkip,
+  caution,
+  hidesPrompt,
   children,
 }: Props): ReactNode {
   const { position, steps, session, back } = play;
@@ -51,7 +58,7 @@ export function StepLayout({
 
   return (
     <Screen
-      title={EXERCISE_NAMES[exercise.id]}
+      title={progress}
       footer={
         <PlayerButtons onBack={position > 0 ? back : undefined} onSkip={onSkip}>
           {mainButton}
@@ -60,15 +67,25 @@ export function StepLayout({
     >
       <Column gap="sm">
         <ProgressBar label={progress} fraction={(position + 1) / steps.length} />
-        <Text variant="tag" color="muted" aria-hidden>
-          {progress}
+        <Text variant="tag" color="muted">
+          {EXERCISE_NAMES[exercise.id]}
         </Text>
       </Column>
       <WorryInView text={worryText} />
-      <Column gap="sm">
-        <Text variant="title">{step.title}</Text>
-        <Text color="muted">{step.guidance}</Text>
-      </Column>
+      {!hidesPrompt && (
+        <Column gap="sm">
+          <Text variant="title">{step.title}</Text>
+          {caution !== undefined && (
+            <Notice
+              tone="attention"
+              icon="warning-outline"
+              title="Not for everyone"
+              message={caution}
+            />
+          )}
+          <Text color="muted">{step.guidance}</Text>
+        </Column>
+      )}
       <Answers answers={recalled} />
       {children}
       <HelpOffer texts={writtenAnswers(exercise, session.answers)} />

@@ -1,12 +1,8 @@
-import {
-  EXERCISE_NAMES,
-  labelledAnswers,
-  predictionDraft,
-  writtenAnswers,
-} from '@predictions/core';
+import { isSameSitting, labelledAnswers, predictionDraft, writtenAnswers } from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { goBack } from '../../../shell/go-back';
+import { useNow } from '../../../shell/use-time';
 import { Answers } from '../../../ui/answers';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
@@ -22,6 +18,7 @@ import { WorryInView } from './worry-in-view';
 const TITLE = 'To take with you';
 
 export function SummaryPage({ exercise, play, worryText }: Omit<StepProps, 'step'>): ReactNode {
+  const now = useNow();
   const { session } = play;
   const answers = labelledAnswers(exercise, session.answers);
   const prediction = predictionDraft(session);
@@ -42,12 +39,14 @@ export function SummaryPage({ exercise, play, worryText }: Omit<StepProps, 'step
   );
 
   return (
-    <Screen title={EXERCISE_NAMES[exercise.id]} footer={footer}>
+    <Screen title="Summary" footer={footer}>
       <Intro title={TITLE} message={exercise.closing} />
       <HelpOffer texts={writtenAnswers(exercise, session.answers)} />
       <WorryInView text={worryText} />
       <Answers answers={answers} />
-      <DistressField value={session.distressAfter} onChange={play.rateDistress} />
+      {isSameSitting(session, now) && (
+        <DistressField value={session.distressAfter} onChange={play.rateDistress} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { type AnimatedStep, BREATH_WITHOUT_HOLDS, type PacedStep } from '@predictions/core';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Card } from '../../../ui/card';
+import { Column } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Ring } from '../../../ui/ring';
 import { Text } from '../../../ui/text';
@@ -19,38 +19,50 @@ interface Props<Kind extends PacedStep> {
   thought: string | undefined;
 }
 
-/** What there is to look at while a step's time passes. */
-export function Scene({ step, stopwatch, thought }: Props<PacedStep>): ReactNode {
+/** What there is to look at while a step's time passes. Its child is the current cue. */
+export function Scene({
+  step,
+  stopwatch,
+  thought,
+  children,
+}: PropsWithChildren<Props<PacedStep>>): ReactNode {
   const fraction = stopwatch.elapsed / stopwatch.duration;
   const left = timeLeft(stopwatch);
 
   if (step.kind === 'animated') {
     return (
-      <>
+      <Column align="center">
         <Animation step={step} stopwatch={stopwatch} thought={thought} />
+        {children}
         <Text variant="caption" color="muted">
           {left} left
         </Text>
-      </>
+      </Column>
     );
   }
 
   if (step.leadIn !== undefined) {
     return (
-      <Card style={styles.wide}>
-        <Text variant="statement" color="accent">
-          {step.leadIn}
-        </Text>
-        <Text variant="statement">“{thought}”</Text>
-        <ProgressBar label={`${left} left`} fraction={fraction} />
-      </Card>
+      <Column gap="xl">
+        <Card>
+          <Text variant="statement" color="accent">
+            {step.leadIn}
+          </Text>
+          <Text variant="statement">“{thought?.trim()}”</Text>
+          <ProgressBar label={`${left} left`} fraction={fraction} />
+        </Card>
+        {children}
+      </Column>
     );
   }
 
   return (
-    <Ring label={`${left} left`} fraction={fraction} size={RING_SIZE}>
-      <Text variant="figure">{left}</Text>
-    </Ring>
+    <Column gap="lg" align="center">
+      {children}
+      <Ring label={`${left} left`} fraction={fraction} size={RING_SIZE}>
+        <Text variant="figure">{left}</Text>
+      </Ring>
+    </Column>
   );
 }
 
@@ -64,5 +76,3 @@ function Animation({ step, stopwatch, thought }: Props<AnimatedStep>): ReactNode
       return <BreathScene pattern={BREATH_WITHOUT_HOLDS} stopwatch={stopwatch} />;
   }
 }
-
-const styles = StyleSheet.create({ wide: { alignSelf: 'stretch' } });

@@ -18,7 +18,7 @@ import { RatingSlider } from '../rating-slider';
 import { WillingnessHistory } from './willingness-history';
 
 const QUESTION = {
-  title: 'How willing are you to have this feeling?',
+  title: 'How willing are you to feel what you feel?',
   scale: 'outOfTen',
   lowLabel: 'Fighting it',
   highLabel: 'Letting it be',
@@ -98,7 +98,7 @@ export function WillingnessScreen(): ReactNode {
       </Section>
       <AnswerField
         label="Note (optional)"
-        hint="What is the feeling, and what would you have it for?"
+        hint="What is the feeling? What could you do if you let it come along?"
         value={note}
         onChange={(next) => setDraft({ willingness, note: next })}
       />
