@@ -1,4 +1,4 @@
-import type { Comparison, Resolved, Worry } from '../worry/worry';
+import type { Comparison, Worry } from '../worry/worry';
 
 /** How the fears that came true, wholly or partly, compared with what was feared. */
 export interface CameTrue {
@@ -8,8 +8,8 @@ export interface CameTrue {
   counts: Record<Comparison, number>;
 }
 
-export function whenItCameTrue(resolved: readonly Resolved<Worry>[]): CameTrue | null {
-  const cameTrue = resolved.filter(({ outcome }) => outcome !== 'not');
+export function whenItCameTrue(worries: readonly Worry[]): CameTrue | null {
+  const cameTrue = worries.filter(({ outcome }) => outcome === 'happened' || outcome === 'partial');
   const counts = { better: 0, same: 0, worse: 0 };
 
   for (const { reflection } of cameTrue) {

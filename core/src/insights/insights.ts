@@ -38,17 +38,17 @@ export function buildInsights(
   now: number,
   zone: string,
 ): Insights | null {
-  const resolved = resolvedWorries(worries);
-  const score = scoreWorries(resolved);
+  const score = scoreWorries(worries);
   if (score === null || !hasEnough({ score })) return null;
 
-  const categories = scoreByCategory(resolved);
-  const months = scoreByMonth(resolved, zone);
-  const bands = scoreByBand(resolved);
+  const newestFirst = resolvedWorries(worries);
+  const categories = scoreByCategory(worries);
+  const months = scoreByMonth(newestFirst, zone);
+  const bands = scoreByBand(worries);
 
   return {
     score,
-    lately: latelyAgainstEarlier(resolved),
+    lately: latelyAgainstEarlier(newestFirst),
     patterns: findPatterns(worries, now),
     categories,
     mostMisjudged: mostMisjudged(categories),
@@ -56,7 +56,7 @@ export function buildInsights(
     trend: trendOf(months),
     bands,
     surestBand: bands.filter(hasEnough).at(-1) ?? null,
-    cameTrue: whenItCameTrue(resolved),
+    cameTrue: whenItCameTrue(worries),
   };
 }
 

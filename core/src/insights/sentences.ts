@@ -44,14 +44,12 @@ export function latelySentence({ direction }: Lately): string {
   return `Your last ${LATELY_COUNT} predictions ${LATELY_ENDINGS[direction]}.`;
 }
 
-/** "When you felt about 85% sure, it happened 10% of the time." */
 export function bandSentence(band: Band | null): string {
   if (band === null) return TOO_EARLY;
 
-  const predicted = formatPercent(band.score.predictedRate);
   const actual = formatPercent(band.score.actualRate);
 
-  return `When you felt about ${predicted} sure, it happened ${actual} of the time.`;
+  return `When you said ${band.from} to ${band.to}%, it happened ${actual} of the time.`;
 }
 
 export function cameTrueSentence({ rated, counts }: CameTrue): string {

@@ -37,11 +37,11 @@ export function patternSize({ keyword, categories, worries }: Pattern): string {
   return `${count} in ${categoriesInWords(categories)}`;
 }
 
-/** "83% false alarms, of 6 resolved". Null when fewer than half were. */
+/** "83% false alarms (5 of 6)". Null when fewer than half were. */
 export function patternFalseAlarms({ score }: Pattern): string | null {
   if (score === null || !isMostlyFalseAlarms(score)) return null;
 
-  return `${formatPercent(score.falseAlarmRate)} false alarms, of ${score.resolved} resolved`;
+  return `${formatPercent(score.falseAlarmRate)} false alarms (${score.falseAlarms} of ${score.resolved})`;
 }
 
 /** "Of the 6 resolved, you expected about 5 to happen. 1 did." */

@@ -4,7 +4,8 @@ import type { Score } from './score';
 
 /** A fraction as a whole percentage: 0.684 is 68. */
 export function wholePercent(fraction: number): number {
-  return Math.round(fraction * 100);
+  // In binary, 0.575 times 100 falls just short of 57.5, and would round down.
+  return Math.round(Number((fraction * 100).toFixed(8)));
 }
 
 export function formatPercent(fraction: number): string {

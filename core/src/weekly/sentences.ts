@@ -1,5 +1,5 @@
 import type { CategoryScore } from '../scoring/categories';
-import { categoriesInWords, countWorries, formatPercent, listInWords } from '../scoring/sentences';
+import { categoriesInWords, countWorries, listInWords, wholePercent } from '../scoring/sentences';
 import type { WeeklyReport } from './weekly-report';
 
 /** "Tuesday was your busiest day, with 3 of the week's 7 worries." A tie names every tied day. */
@@ -17,13 +17,13 @@ export function busiestDaySentence({ busiestDays, days, logged }: WeeklyReport):
 }
 
 export function closestCategorySentence(categories: readonly CategoryScore[]): string {
-  const best = Math.max(...categories.map(({ score }) => score.calibration));
-  const closest = categories.filter(({ score }) => score.calibration === best);
+  const best = Math.max(...categories.map(({ score }) => wholePercent(score.calibration)));
+  const closest = categories.filter(({ score }) => wholePercent(score.calibration) === best);
   const names = categoriesInWords(closest.map(({ category }) => category));
 
   if (closest.length === categories.length) {
-    return `Your accuracy was ${formatPercent(best)} in ${names}.`;
+    return `Your accuracy was ${best}% in ${names}.`;
   }
 
-  return `Your predictions came closest in ${names}, at ${formatPercent(best)}.`;
+  return `Your predictions came closest in ${names}, at ${best}%.`;
 }

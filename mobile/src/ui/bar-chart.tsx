@@ -9,6 +9,7 @@ const HEIGHT = 110;
 const MAX_BAR_WIDTH = 40;
 const BAR_SHARE_OF_SLOT = 0.6;
 const CORNER = 6;
+const HALF_OPAQUE = '80';
 
 export interface Bar {
   value: number;
@@ -38,7 +39,7 @@ export function BarChart({ label, bars, max }: Props): ReactNode {
         <GiftedBarChart
           data={bars.map(({ value, standsOut }) => ({
             value,
-            frontColor: standsOut ? colors.accent : colors.outline,
+            frontColor: standsOut ? colors.accent : colors.accent + HALF_OPAQUE,
           }))}
           width={width}
           height={HEIGHT}
@@ -58,7 +59,8 @@ export function BarChart({ label, bars, max }: Props): ReactNode {
           xAxisLabelsHeight={0}
           hideYAxisText
           yAxisThickness={0}
-          yAxisLabelWidth={0}
+          // The library reads 0 as unset, and would leave a margin for labels.
+          yAxisLabelWidth={0.1}
         />
         <Row gap="none" align="flex-start">
           {bars.map(({ mark }, index) => (

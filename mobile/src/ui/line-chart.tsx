@@ -98,5 +98,5 @@ function PointLabels({ points }: Pick<Props, 'points'>): ReactNode {
 const useStyles = themedStyles((colors) => ({
   axisText: { color: colors.muted, fontSize: 12, lineHeight: 16 },
   labels: { marginStart: AXIS_WIDTH },
-  underItsPoint: { flex: 1 },
+  underItsPoint: { flex: 1, paddingHorizontal: 3 },
 }));

@@ -1,4 +1,10 @@
-import { type Band, bandSentence, formatPercent, type Insights } from '@predictions/core';
+import {
+  type Band,
+  bandSentence,
+  countWorries,
+  formatPercent,
+  type Insights,
+} from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../ui/icon';
@@ -9,12 +15,13 @@ import { Finding } from './finding';
 import { Measure } from './measure';
 
 export function BandsFinding({ insights }: { insights: Insights }): ReactNode {
-  const surestFirst = [...insights.bands].reverse();
+  const { bands, surestBand } = insights;
+  const surestFirst = [...bands].reverse();
 
   return (
     <Finding
-      title="When you feel sure"
-      sentence={bandSentence(insights.surestBand)}
+      title={surestBand?.from ? `When you feel ${surestBand.from}% sure` : 'How sure you felt'}
+      sentence={bandSentence(surestBand)}
       basis="A worry that partly happened counts as half."
     >
       <Row wrap>
@@ -29,12 +36,23 @@ export function BandsFinding({ insights }: { insights: Insights }): ReactNode {
 }
 
 function BandRow({ from, to, score }: Band): ReactNode {
+  const count = countWorries(score.resolved);
+  const predicted = `${formatPercent(score.predictedRate)} predicted`;
+  const cameTrue = `${formatPercent(score.actualRate)} came true`;
+
   return (
-    <Column gap="xs" accessible>
+    <Column
+      gap="xs"
+      accessible
+      aria-label={`${count} at ${from} to ${to}%: ${predicted}, ${cameTrue}`}
+    >
       <Row wrap spread gap="xs">
-        <Text variant="tag">{`${from} to ${to}% sure`}</Text>
-        <Text variant="caption" color="muted">
-          {`${formatPercent(score.actualRate)} of ${score.resolved} came true`}
+        <Text variant="caption">
+          {`${from}–${to}%`}
+          <Text variant="caption" color="muted">{` · ${count}`}</Text>
+        </Text>
+        <Text variant="tag" color="accent">
+          {cameTrue}
         </Text>
       </Row>
       <Measure fraction={score.predictedRate} color="outline" />

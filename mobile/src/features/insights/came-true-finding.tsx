@@ -19,7 +19,7 @@ export function CameTrueFinding({ cameTrue }: { cameTrue: CameTrue }): ReactNode
     <Finding
       title="When it did happen"
       sentence={cameTrueSentence(cameTrue)}
-      basis={`${countWorries(total)} came true, wholly or partly. You said how it went for ${rated}.`}
+      basis={`You answered this for ${rated} of the ${countWorries(total)} that wholly or partly came true.`}
     >
       {COMPARISONS.map((comparison) => (
         <Column key={comparison} gap="xs" accessible>

@@ -49,7 +49,7 @@ const Findings = memo(function Findings({ insights }: { insights: Insights }): R
       <Finding
         title="Accuracy by category"
         sentence={misjudgedSentence(mostMisjudged)}
-        basis={`A category needs ${MIN_RESOLVED_FOR_INSIGHT} resolved worries to be singled out.`}
+        basis={`Only categories with ${MIN_RESOLVED_FOR_INSIGHT} or more resolved worries are compared.`}
       >
         <CategoryChart categories={categories} standingOut={mostMisjudged} />
       </Finding>

@@ -1,6 +1,5 @@
 import { type KeyFigure, keyFigures, type Score } from '@predictions/core';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
@@ -27,23 +26,16 @@ function Figure({ name, value, sentence }: KeyFigure): ReactNode {
   const Layout = isCramped ? Column : Row;
 
   return (
-    <Layout
-      accessible
-      aria-label={`${name}: ${value}. ${sentence}`}
-      gap={isCramped ? 'none' : 'lg'}
-    >
-      <Text variant="figure" color="accent" centered={!isCramped} style={styles.value}>
-        {value}
-      </Text>
+    <Layout accessible aria-label={`${name}: ${value}. ${sentence}`}>
       <Column gap="none" fill={!isCramped}>
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="muted">
           {sentence}
         </Text>
       </Column>
+      <Text variant="figure" color="accent">
+        {value}
+      </Text>
     </Layout>
   );
 }
-
-// As wide as the ring above, so that the sentences line up.
-const styles = StyleSheet.create({ value: { minWidth: 104 } });

@@ -45,11 +45,7 @@ export function StatCard({ score, week, ref }: Props): ReactNode {
             name={score.falseAlarms === 1 ? 'False alarm' : 'False alarms'}
             detail={`in ${countWorries(score.resolved)}`}
           />
-          <Stat
-            value={formatGap(score.gap)}
-            name="Reality gap"
-            detail="predicted % minus actual %"
-          />
+          <Stat value={formatGap(score.gap)} name="Reality gap" detail="percentage points" />
         </Row>
       </Column>
       <Row gap="sm" style={styles.signature}>
