@@ -6,6 +6,7 @@ import { createApp } from '@predictions/server/src/http/create-app';
 import { clockRoutes } from './clock-routes';
 import type { DevServices } from './dev-services';
 import { entitlementRoutes } from './entitlement-routes';
+import { mailRoutes } from './mail-routes';
 
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
@@ -21,6 +22,7 @@ export async function buildDevServer(services: DevServices): Promise<App> {
   await addAreas(app, services);
   clockRoutes(app, services.clock);
   entitlementRoutes(app, services);
+  mailRoutes(app, services.mailer);
 
   return app;
 }

@@ -10,7 +10,9 @@ import { createMovableClock, type MovableClock } from './stand-ins/clock';
 import { scriptedModel } from './stand-ins/companion-model';
 import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
 import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
+import { createRecordingMailer, type RecordingMailer } from './stand-ins/mailer';
 import { EXAMPLE_APP } from './stand-ins/published-app';
+import { createRecordingPushSender, type RecordingPushSender } from './stand-ins/push-sender';
 import {
   createStandInReceiptVerifiers,
   type StandInReceiptVerifiers,
@@ -29,6 +31,8 @@ export interface DevServices extends Services {
   clock: MovableClock;
   appleTokens: RecordingAppleTokens;
   deletionList: MemoryDeletionList;
+  mailer: RecordingMailer;
+  pushSender: RecordingPushSender;
   receiptVerifiers: StandInReceiptVerifiers;
 }
 
@@ -50,6 +54,9 @@ export async function createDevServices(databaseUrl: string, log: Logger): Promi
     deletionList: createMemoryDeletionList(),
     companionModel: scriptedModel,
     publishedApp: EXAMPLE_APP,
+    publicUrl: 'https://predictions.example.com',
+    mailer: createRecordingMailer(),
+    pushSender: createRecordingPushSender(),
     receiptVerifiers: createStandInReceiptVerifiers(clock),
   };
 }

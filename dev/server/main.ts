@@ -3,6 +3,9 @@ import { createHostedModel } from '@predictions/server/src/companion/hosted-mode
 import { migrate } from '@predictions/server/src/database/migrate';
 import { readEnvironmentOrExit } from '@predictions/server/src/environment/read-environment';
 import { portVariable } from '@predictions/server/src/environment/variables';
+import { createSmtpMailer } from '@predictions/server/src/reports/email/smtp-mailer';
+import { mailEnvironmentSchema } from '@predictions/server/src/reports/environment';
+import { startReportsJob } from '@predictions/server/src/reports/job';
 import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 import { z } from 'zod';
@@ -10,6 +13,7 @@ import { z } from 'zod';
 import { buildDevServer } from './build-dev-server';
 import { createDevServices } from './dev-services';
 import { adviceFor, createDatabaseIfMissing, developmentDatabaseUrl } from './local-postgres';
+import { consoleMailer, createRecordingMailer } from './stand-ins/mailer';
 
 const environment = readEnvironmentOrExit(
   z.object({
@@ -33,16 +37,22 @@ const services = await createDevServices(databaseUrl, log);
 if (process.env.COMPANION_MODEL_URL) {
   services.companionModel = createHostedModel(readEnvironmentOrExit(companionEnvironmentSchema));
 }
+services.mailer = createRecordingMailer(
+  process.env.SMTP_URL
+    ? createSmtpMailer(readEnvironmentOrExit(mailEnvironmentSchema))
+    : consoleMailer,
+);
 
 await migrate(services.database);
 const app = await buildDevServer(services);
+services.publicUrl = await app.listen({ host: environment.HOST, port: environment.PORT });
+const reportsJob = await startReportsJob(services);
 
 closeWithGrace({ logger: false }, async ({ err }) => {
   if (err) console.error(err);
 
-  await app.close();
+  await Promise.all([app.close(), reportsJob.stop()]);
   await services.pool.end();
 });
 
-const address = await app.listen({ host: environment.HOST, port: environment.PORT });
-console.log(`Dev server listening at ${address}`);
+console.log(`Dev server listening at ${services.publicUrl}`);

@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import type { Config } from '../src/device/config';
 import type { ReleaseSettings } from './release-settings';
+import { reminderPlugins } from './reminder-plugins';
 
 const ACCENT = '#2F6B4F';
 const LIGHT_BACKGROUND = '#F7F4ED';
@@ -42,6 +43,7 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
     },
     android: {
       package: settings.APP_ID,
+      googleServicesFile: settings.GOOGLE_SERVICES_FILE,
       // A restored journal would come without its key. A new phone gets it by syncing.
       allowBackup: false,
       adaptiveIcon: {
@@ -71,6 +73,9 @@ export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig
       ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
       'expo-localization',
       'expo-secure-store',
+      ...reminderPlugins({ appId: settings.APP_ID, assets, accent: ACCENT }),
+      // Uploads the source maps that turn a crash report's positions into names.
+      ...(settings.SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
       ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],
       [
         'expo-splash-screen',

@@ -12,6 +12,8 @@ const releaseSettingsSchema = z.object({
   PRIVACY_URL: httpsUrl,
   GOOGLE_WEB_CLIENT_ID: googleClientId,
   GOOGLE_IOS_CLIENT_ID: googleClientId,
+  // The path of Firebase's google-services.json, without which Android gets no push token.
+  GOOGLE_SERVICES_FILE: z.string().optional(),
   SENTRY_DSN: httpsUrl.optional(),
 });
 

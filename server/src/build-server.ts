@@ -7,6 +7,8 @@ import { createApp } from './http/create-app';
 import { healthRoutes } from './http/health-routes';
 import { inviteLinkRoutes } from './referrals/link-routes';
 import { referralRoutes } from './referrals/routes';
+import { unsubscribeRoutes } from './reports/email/unsubscribe-routes';
+import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { worryRoutes } from './sync/worry-routes';
@@ -24,6 +26,7 @@ export async function addAreas(app: App, services: Services): Promise<void> {
   signInRoutes(app, services);
   inviteLinkRoutes(app, services);
   storeNotificationRoutes(app, services);
+  await unsubscribeRoutes(app, services);
 
   await addScope(app, (signedIn) => {
     requireSession(signedIn, services);
@@ -32,6 +35,7 @@ export async function addAreas(app: App, services: Services): Promise<void> {
     billingRoutes(signedIn, services);
     companionRoutes(signedIn, services);
     referralRoutes(signedIn, services);
+    reportRoutes(signedIn, services);
     syncRoutes(signedIn, services);
     worryRoutes(signedIn, services);
   });

@@ -6,6 +6,7 @@ import { migrate } from './database/migrate';
 import { environmentSchema } from './environment/environment';
 import { readEnvironmentOrExit } from './environment/read-environment';
 import { createRealServices } from './real-services';
+import { startReportsJob } from './reports/job';
 
 // Long enough for the slowest request, a companion reply, to finish.
 const SHUTDOWN_GRACE = 25 * SECOND;
@@ -16,6 +17,7 @@ const { database, pool, log, monitor } = services;
 
 await migrate(database);
 const app = await buildServer(services);
+const reportsJob = await startReportsJob(services);
 
 closeWithGrace({ delay: SHUTDOWN_GRACE, logger: false }, async ({ err, signal }) => {
   if (err) {
@@ -24,7 +26,7 @@ closeWithGrace({ delay: SHUTDOWN_GRACE, logger: false }, async ({ err, signal })
   }
 
   log.info({ signal }, 'Stopping');
-  await app.close();
+  await Promise.all([app.close(), reportsJob.stop()]);
   await pool.end();
   await monitor.close();
 });

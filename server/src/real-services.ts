@@ -12,6 +12,8 @@ import { createLog } from './monitoring/log';
 import { noMonitor } from './monitoring/monitor';
 import { createSentryMonitor } from './monitoring/sentry-monitor';
 import { publishedAppFrom } from './referrals/published-app';
+import { createSmtpMailer } from './reports/email/smtp-mailer';
+import { createExpoPushSender } from './reports/push/expo-push-sender';
 import type { Services } from './services';
 
 export async function createRealServices(environment: Environment): Promise<Services> {
@@ -40,6 +42,9 @@ export async function createRealServices(environment: Environment): Promise<Serv
     deletionList: await openDeletionList(environment.DELETED_ACCOUNTS_FILE),
     companionModel: createHostedModel(environment),
     publishedApp: publishedAppFrom(environment),
+    publicUrl: environment.PUBLIC_URL,
+    mailer: createSmtpMailer(environment),
+    pushSender: createExpoPushSender(environment.EXPO_ACCESS_TOKEN, log),
     receiptVerifiers: createReceiptVerifiers(environment),
   };
 }

@@ -12,6 +12,8 @@ import type { Database } from './database/database';
 import type { Limits } from './limits';
 import type { Monitor } from './monitoring/monitor';
 import type { PublishedApp } from './referrals/published-app';
+import type { Mailer } from './reports/email/mailer';
+import type { PushSender } from './reports/push/push-sender';
 
 /** Everything that an entry point hands to the server. */
 export interface Services {
@@ -29,5 +31,9 @@ export interface Services {
   deletionList: DeletionList;
   companionModel: CompanionModel;
   publishedApp: PublishedApp;
+  /** This server's address as the world sees it, with no slash at the end. */
+  publicUrl: string;
+  mailer: Mailer;
+  pushSender: PushSender;
   receiptVerifiers: Record<StoreId, ReceiptVerifier>;
 }

@@ -15,6 +15,7 @@ import { createStandInLifecycle } from './lifecycle';
 import { createStandInLinks } from './links';
 import { createStandInMonitoring } from './monitoring';
 import { createStandInNetwork } from './network';
+import { createStandInNotifications } from './notifications';
 import { createStandInScreenPrivacy } from './screen-privacy';
 import { createStandInPrinter } from './printer';
 import { createStandInRegion } from './region';
@@ -22,6 +23,7 @@ import { createStandInSecureStore } from './secure-store';
 import { createStandInShareSheet } from './share-sheet';
 import { createStandInStorage } from './storage';
 import { createStandInViewCapture } from './view-capture';
+import { createStandInWidgets } from './widgets';
 import { createStandInStore } from './store';
 
 /** A whole phone in memory, which talks to a real server. */
@@ -47,6 +49,7 @@ export function createStandInServices(serverUrl: string): Services {
     links: createStandInLinks(),
     monitoring: createStandInMonitoring(),
     network,
+    notifications: createStandInNotifications(),
     screenPrivacy: createStandInScreenPrivacy(),
     printer: createStandInPrinter(),
     region: createStandInRegion(),
@@ -55,6 +58,7 @@ export function createStandInServices(serverUrl: string): Services {
     splashScreen: { hide: () => undefined },
     storage: createStandInStorage(),
     viewCapture: createStandInViewCapture(),
+    widgets: createStandInWidgets(),
     store: createStandInStore({ clock, network }),
   };
 }

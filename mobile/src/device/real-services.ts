@@ -15,6 +15,7 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { startMonitoring } from './monitoring';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { screenPrivacy } from './screen-privacy';
 import { printer } from './printer';
 import { region } from './region';
@@ -23,6 +24,7 @@ import { shareSheet } from './share-sheet';
 import { holdSplashScreen } from './splash-screen';
 import { storage } from './storage';
 import { viewCapture } from './view-capture';
+import { createWidgets } from './widgets/create-widgets';
 import { store } from './store';
 
 export function createRealServices(config: Config): Services {
@@ -44,6 +46,7 @@ export function createRealServices(config: Config): Services {
     lifecycle,
     links,
     network: createNetwork(config.serverUrl),
+    notifications: createNotifications(),
     screenPrivacy,
     printer,
     region,
@@ -52,6 +55,7 @@ export function createRealServices(config: Config): Services {
     splashScreen: holdSplashScreen(),
     storage,
     viewCapture,
+    widgets: createWidgets(clock),
     store,
   };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useInviteResult } from '../features/invite/use-invite-result';
 import { useOnboardingHandover } from '../features/onboarding/use-onboarding-handover';
 import { BillingProvider } from '../features/paywall/billing-provider';
+import { useNotificationTaps } from '../features/reminders/use-notification-taps';
 import { AccountContext } from './account';
 import { containCrash } from './crash-boundary';
 import { STACK_OPTIONS } from './navigation-look';
@@ -25,6 +26,7 @@ export function JournalLayout(): ReactNode {
 function JournalStack(): ReactNode {
   useOnboardingHandover();
   useInviteResult();
+  useNotificationTaps();
 
   return (
     <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { PrivacyGuard } from '../features/privacy/privacy-guard';
+import { useReminders } from '../features/reminders/use-reminders';
+import { useWidgets } from '../features/widgets/use-widgets';
 import { Toasts } from '../ui/toast';
 import { containCrash, CrashBoundary } from './crash-boundary';
 import { STACK_OPTIONS, useNavigationTheme } from './navigation-look';
@@ -30,6 +32,8 @@ export function RootLayout(): ReactNode {
 /** Routes that are not named here, such as crisis help, are open to everyone. */
 function RootStack(): ReactNode {
   const isSignedIn = useAccountIfSignedIn() !== null;
+  useReminders();
+  useWidgets();
 
   return (
     <Stack screenOptions={STACK_OPTIONS} screenLayout={containCrash}>

@@ -11,6 +11,7 @@ import type { KeepAwake } from '../device/keep-awake';
 import type { InstallReferrer } from '../device/install-referrer';
 import type { Links } from '../device/links';
 import type { Monitoring } from '../device/monitoring';
+import type { Notifications } from '../device/notifications';
 import type { ScreenPrivacy } from '../device/screen-privacy';
 import type { Printer } from '../device/printer';
 import type { ShareSheet } from '../device/share-sheet';
@@ -18,6 +19,7 @@ import type { Region } from '../device/region';
 import type { SplashScreen } from '../device/splash-screen';
 import type { ViewCapture } from '../device/view-capture';
 import type { Store } from '../device/store';
+import type { Widgets } from '../device/widgets/widgets';
 import { useProvided } from './use-provided';
 
 /** Everything that the app needs from the phone. An entry point hands it in. */
@@ -32,12 +34,14 @@ export interface Services extends DataServices {
   installReferrer: InstallReferrer;
   links: Links;
   monitoring: Monitoring;
+  notifications: Notifications;
   screenPrivacy: ScreenPrivacy;
   printer: Printer;
   shareSheet: ShareSheet;
   region: Region;
   splashScreen: SplashScreen;
   viewCapture: ViewCapture;
+  widgets: Widgets;
   store: Store;
 }
 

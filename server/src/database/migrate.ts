@@ -4,6 +4,7 @@ import { accountsMigration } from '../accounts/migration';
 import { billingMigration } from '../billing/migration';
 import { companionMigration } from '../companion/migration';
 import { referralsMigration } from '../referrals/migration';
+import { reportsMigration } from '../reports/migration';
 import { syncMigration } from '../sync/migration';
 import type { Database } from './database';
 
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-billing': billingMigration,
   '004-referrals': referralsMigration,
   '005-companion': companionMigration,
+  '006-reports': reportsMigration,
 };
 
 /** Several processes can call this at once: the migrator holds an advisory lock. */

@@ -4,6 +4,7 @@ import { accountVariables } from '../accounts/environment';
 import { billingVariables } from '../billing/environment';
 import { companionEnvironmentSchema } from '../companion/environment';
 import { referralVariables } from '../referrals/environment';
+import { reportVariables } from '../reports/environment';
 import { databaseUrlVariable, listVariable, portVariable } from './variables';
 
 const proxySchema = z.union(
@@ -25,6 +26,7 @@ export const environmentSchema = z.object({
   ...billingVariables,
   ...companionEnvironmentSchema.shape,
   ...referralVariables,
+  ...reportVariables,
 });
 
 export type Environment = z.infer<typeof environmentSchema>;

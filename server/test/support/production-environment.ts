@@ -21,6 +21,9 @@ export function productionEnvironment(databaseUrl: string, scratchFolder: string
     GOOGLE_CLIENT_IDS: 'web-client,ios-client',
     COMPANION_MODEL_URL: 'http://model.invalid/v1',
     COMPANION_MODEL_NAME: 'companion',
+    PUBLIC_URL: 'https://predictions.example.com',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'reports@example.com',
     ...storeVariables(privateKeyPem),
   };
 }

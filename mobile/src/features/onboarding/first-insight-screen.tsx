@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
 import { HelpOffer } from '../help/help-offer';
+import { ReminderOffer } from '../reminders/reminder-offer';
 import { FIRST_WORRY } from './answers';
 import { NotMedicalNotice } from './not-medical-notice';
 import { ResearchCard } from './research-card';
@@ -25,6 +26,7 @@ export function FirstInsightScreen(): ReactNode {
       <Intro title="Worries often overshoot" message={message} />
       {firstWorry && <HelpOffer texts={Object.values(firstWorry.words)} />}
       <ResearchCard />
+      {firstWorry && <ReminderOffer />}
       <NotMedicalNotice />
     </Screen>
   );

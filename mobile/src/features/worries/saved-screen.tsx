@@ -7,6 +7,7 @@ import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
 import { HelpOffer } from '../help/help-offer';
 import { TrackRecord } from '../insights/track-record';
+import { ReminderOffer } from '../reminders/reminder-offer';
 import { WorryExercises } from '../tools/worry-exercises';
 import { PredictionCard } from './prediction-card';
 import { RoutedWorry } from './routed-worry';
@@ -24,6 +25,7 @@ function Saved({ worry }: { worry: Worry }): ReactNode {
       />
       {worry.words && <HelpOffer texts={Object.values(worry.words)} />}
       <PredictionCard worry={worry} />
+      <ReminderOffer />
       <TrackRecord worry={worry} />
       <WorryExercises worry={worry} />
     </Screen>
