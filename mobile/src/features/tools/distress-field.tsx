@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, themedStyles } from '../../ui/theme';
+import { radius, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const LABEL = 'How distressed are you right now?';
