@@ -77,6 +77,13 @@ test.each([401, 403, 429, 503])(
   },
 );
 
+test("the server's own key being revoked is not held against the receipt", async () => {
+  const { verifier, token, books } = await aPlayStore();
+  books.isOurKeyRevoked = true;
+
+  await expect(verifier.verify(token)).rejects.toMatchObject({ status: 503 });
+});
+
 test('a new purchase is acknowledged', async () => {
   const { verifier, token, books } = await aPlayStore();
 

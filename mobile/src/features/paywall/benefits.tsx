@@ -5,8 +5,8 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'create-outline', text: 'Log any worry, and see how it turns out' },
-  { icon: 'compass-outline', text: 'Ten exercises and a seven-day program' },
+  { icon: 'create-outline', text: 'See how your worries turn out' },
+  { icon: 'compass-outline', text: 'Exercises and a 7-day program' },
   { icon: 'chatbubble-outline', text: 'An AI companion to talk it through' },
   { icon: 'eye-off-outline', text: 'No ads, no tracking, no data sold' },
 ];

@@ -24,7 +24,7 @@ export interface Billing {
 
 export function createBilling(services: Services, account: Account): Billing {
   const { store, clock, network, monitoring } = services;
-  const { local } = account;
+  const { local, session } = account;
   const state = createStore(() => ({ hasCheckFailed: false }));
   const serverCheck = createServerCheck(services, account);
   const scheduler = createScheduler(services, check);
@@ -77,7 +77,13 @@ export function createBilling(services: Services, account: Account): Billing {
   function start(): () => void {
     // Even with the server out of reach, a check finds what the store has confirmed.
     const checkNow = (): void => void scheduler.run();
-    const stops = [scheduler.stop, store.onPurchase(checkNow), clock.onChange(scheduler.nudge)];
+    const stops = [
+      scheduler.stop,
+      store.onPurchase(checkNow),
+      clock.onChange(scheduler.nudge),
+      session.state.subscribe(scheduler.nudge),
+    ];
+
     scheduler.start();
     checkNow();
 

@@ -1,9 +1,12 @@
+import type { Subscription } from '@predictions/core';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccount } from '../../shell/account';
 import { useLocalValue } from '../../shell/use-local-value';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { SignInButtons } from '../sign-in/sign-in-buttons';
 import { KNOWN_ENTITLEMENT, UNVERIFIED_PURCHASE } from './remembered';
 import { STORES } from './stores';
 import { useAllows } from './use-allows';
@@ -15,22 +18,38 @@ export function LockReason(): ReactNode {
   const entitlement = useLocalValue(local, KNOWN_ENTITLEMENT)?.entitlement;
   const unverified = useLocalValue(local, UNVERIFIED_PURCHASE);
   const isSubscribed = useAllows('newWorry');
-  const manageSubscription = useManageSubscription();
 
   if (isSubscribed) return null;
-  if (!unverified && entitlement?.status === 'none') return null;
+  if (unverified) return <CannotCheck />;
 
-  if (unverified || entitlement?.status !== 'expired') {
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        title="We can't check your subscription"
-        message="If you have one, there's no need to buy again. It will unlock when this phone reaches our server."
-      />
-    );
+  switch (entitlement?.status) {
+    case 'none':
+      return null;
+    case 'expired':
+      return <Stopped {...entitlement} />;
+    default:
+      return <CannotCheck />;
   }
+}
 
-  const { renewal, store } = entitlement;
+function CannotCheck(): ReactNode {
+  const needsSignIn = useStore(useAccount().session.state).status === 'needsSignIn';
+  const when = needsSignIn ? 'you sign in again' : 'this phone reaches our server';
+
+  return (
+    <Notice
+      icon="cloud-offline-outline"
+      title="We can't check your subscription"
+      message={`If you have one, there's no need to buy again. It will unlock when ${when}.`}
+    >
+      {needsSignIn && <SignInButtons />}
+    </Notice>
+  );
+}
+
+function Stopped({ renewal, store }: Subscription): ReactNode {
+  const manageSubscription = useManageSubscription();
+
   if (renewal !== 'payment_failed' && renewal !== 'paused') {
     return (
       <Notice
@@ -45,7 +64,7 @@ export function LockReason(): ReactNode {
       tone="attention"
       icon="card-outline"
       title={renewal === 'paused' ? 'Your subscription is paused' : "A payment didn't go through"}
-      message={`There's no need to buy again. You can pick it up in ${STORES[store].name}.`}
+      message={`There's no need to buy again. You can restart it in ${STORES[store].name}.`}
     >
       <Button label="Manage subscription" onPress={manageSubscription} />
     </Notice>

@@ -1,15 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../shell/account';
 import { useLocalValue } from '../../shell/use-local-value';
 import { useSave } from '../../shell/use-save';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { TreePicture } from '../tree/tree-picture';
 import { LockReason } from './lock-reason';
 import { HAS_SEEN_PAYWALL, KNOWN_ENTITLEMENT } from './remembered';
 import { useOffers } from './use-offers';
@@ -25,16 +22,11 @@ export function LockedView(): ReactNode {
       footer={<Button label={isTrialUsed ? 'Subscribe' : 'Start trial'} onPress={openPaywall} />}
     >
       <LockReason />
-      <Column align="center" style={styles.middle}>
-        <TreePicture stage="seed" style={styles.picture} />
-        <Text variant="title" centered>
-          Ready when you are
-        </Text>
-        <Text color="muted" centered>
-          Your journal opens with a subscription. What you've written is kept, and crisis help is
-          always open.
-        </Text>
-      </Column>
+      <EmptyState
+        icon="leaf-outline"
+        title="Ready when you are"
+        message="Your journal opens with a subscription. What you've written is kept."
+      />
     </Screen>
   );
 }
@@ -57,8 +49,3 @@ function useFirstPaywall(): void {
     }, [status, local, save]),
   );
 }
-
-const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
-  picture: { width: 200, height: 200 },
-});

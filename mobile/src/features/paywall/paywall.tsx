@@ -16,8 +16,6 @@ import { useOffers } from './use-offers';
 import { usePurchase } from './use-purchase';
 import { termsSentence } from './wording';
 
-const PENDING = 'Waiting for the payment to be approved. The app will unlock by itself.';
-
 export function Paywall(): ReactNode {
   const { config } = useServices();
   const openLink = useOpenLink();
@@ -28,13 +26,9 @@ export function Paywall(): ReactNode {
 
   const footer = chosen && (
     <>
-      {isPending ? (
-        <Notice tone="attention" icon="time-outline" message={PENDING} />
-      ) : (
-        <Text variant="caption" centered>
-          {termsSentence(chosen)}
-        </Text>
-      )}
+      <Text variant="caption" centered>
+        {termsSentence(chosen)}
+      </Text>
       <Button
         label={chosen.trialLength === null ? 'Subscribe' : 'Start free trial'}
         busy={busyWith === 'buy'}
@@ -46,7 +40,7 @@ export function Paywall(): ReactNode {
 
   return (
     <Screen footer={footer}>
-      <LockReason />
+      {isPending ? <PendingNotice /> : <LockReason />}
       <Column gap="lg">
         <Text variant="display">Keep testing your fears</Text>
         <Benefits />
@@ -66,6 +60,16 @@ export function Paywall(): ReactNode {
         </Row>
       </Column>
     </Screen>
+  );
+}
+
+function PendingNotice(): ReactNode {
+  return (
+    <Notice
+      icon="time-outline"
+      title="Your purchase is pending"
+      message="There's no need to buy again or to wait here."
+    />
   );
 }
 

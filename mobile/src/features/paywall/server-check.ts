@@ -1,7 +1,7 @@
 import { entitlementSchema, type PurchaseRequest } from '@predictions/core';
 
 import type { Account } from '../../data/account';
-import { isAccountDeleted, RefusedError } from '../../data/api/errors';
+import { RefusedError } from '../../data/api/errors';
 import type { HttpRequest } from '../../data/api/http';
 import type { StorePurchase } from '../../device/store';
 import type { Services } from '../../shell/services';
@@ -46,13 +46,10 @@ export function createServerCheck(
   }
 
   async function settle(purchase: StorePurchase): Promise<void> {
-    try {
-      const { isRecorded } = await record(purchase.receipt);
-      if (isRecorded) await purchase.finish().catch(monitoring.report);
-    } catch (error) {
-      if (!isAccountDeleted(error)) trust(purchase, purchase.purchasedAt);
-      throw error;
-    }
+    trust(purchase, purchase.purchasedAt);
+
+    const { isRecorded } = await record(purchase.receipt);
+    if (isRecorded) await purchase.finish().catch(monitoring.report);
   }
 
   async function record(receipt: string): Promise<{ isRecorded: boolean }> {

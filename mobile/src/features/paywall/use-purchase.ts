@@ -7,6 +7,7 @@ import { useBilling } from './billing-provider';
 
 const MESSAGES: Partial<Record<PurchaseResult, string>> = {
   cancelled: "That was cancelled. You weren't charged.",
+  pending: 'Waiting for the payment to be approved. The app will unlock by itself.',
   offline: "You're offline. Connect to the internet and try again.",
   failed: "The store couldn't finish that. Please try again. You won't be charged twice.",
   nothingToRestore: 'This store account has no running subscription to restore.',

@@ -9,7 +9,7 @@ import {
   openApp,
   openFreshInstall,
 } from '../../../../test/support/app/open-app';
-import { reachPaywall } from './steps';
+import { findHome, reachPaywall } from './steps';
 
 test.each([
   ['Close', () => tap('Close')],
@@ -84,4 +84,25 @@ test('a first sign-in that cannot reach the server says why the app is locked', 
   await tap('Sign in with Google');
 
   expect(await screen.findByText("We can't check your subscription")).toBeOnTheScreen();
+});
+
+test('a subscriber whose offline sign-in went stale can sign in again from the locked view', async () => {
+  const { user } = await openApp();
+  screen.unmount();
+  const stale = new Response(JSON.stringify({ code: 'sign_in_failed', message: 'No.' }), {
+    status: 401,
+  });
+  const { network } = await openFreshInstall({
+    user,
+    at: '/sign-in',
+    intercept: jest.fn().mockReturnValueOnce(stale),
+  });
+  await happen(() => network.setOnline(false));
+  await tap('Sign in with Google');
+  await screen.findByText("We can't check your subscription");
+  await happen(() => network.setOnline(true));
+
+  await tap('Sign in with Google');
+
+  expect(await findHome()).toBeOnTheScreen();
 });

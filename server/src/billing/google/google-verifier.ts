@@ -1,4 +1,5 @@
 import { androidpublisher, type androidpublisher_v3 as Play } from '@googleapis/androidpublisher';
+import { z } from 'zod';
 
 import { askStore } from '../ask-store';
 import type { ReceiptVerifier, VerifiedPurchase } from '../receipt-verifier';
@@ -11,8 +12,12 @@ interface GoogleSettings {
   pushSigner: PushSigner;
 }
 
-// A malformed token or another app's; an unknown one; one that expired over 60 days ago.
-const UNKNOWN_PURCHASE: unknown[] = [400, 404, 410];
+const unknownPurchaseSchema = z.object({
+  // A malformed token or another app's; an unknown one; one that expired over 60 days ago.
+  status: z.literal([400, 404, 410]),
+  // Google's sign-in also answers 400, when our own key is revoked. That must expire nobody.
+  config: z.object({ url: z.coerce.string().includes('/androidpublisher/') }),
+});
 
 export function createGoogleVerifier({
   packageName,
@@ -63,5 +68,5 @@ export function createGoogleVerifier({
 }
 
 function isUnknown(error: unknown): boolean {
-  return error instanceof Error && 'status' in error && UNKNOWN_PURCHASE.includes(error.status);
+  return unknownPurchaseSchema.safeParse(error).success;
 }

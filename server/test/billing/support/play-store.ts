@@ -41,6 +41,7 @@ export async function aPlayStore(purchase = aPlayPurchase()) {
   const books = {
     purchases: new Map<string, object>([[token, purchase]]),
     orderState: 'PROCESSED',
+    isOurKeyRevoked: false,
     acknowledged: [] as string[],
     /** A status to answer with in place of the truth, by method. */
     failures: {} as Record<string, number>,
@@ -48,9 +49,15 @@ export async function aPlayStore(purchase = aPlayPurchase()) {
 
   const google = fastify({ forceCloseConnections: true });
   google.addHook('onRequest', async (request, reply) => {
-    const code = books.failures[request.method];
+    const code = request.url.startsWith(API) && books.failures[request.method];
     if (code) await reply.status(code).send({ error: { code, message: request.url } });
   });
+  google.addContentTypeParser('*', (_request, _body, done) => done(null));
+  google.post('/token', (_request, reply) =>
+    books.isOurKeyRevoked
+      ? reply.status(400).send({ error: 'invalid_grant' })
+      : { access_token: 'test' },
+  );
   google.get('/certs', async () => ({ keys: [await exportJWK(googleKeys.publicKey)] }));
   google.get(`${API}/orders/GPA.1234`, () => ({ state: books.orderState }));
   google.get<{ Params: { token: string } }>(
@@ -67,9 +74,13 @@ export async function aPlayStore(purchase = aPlayPurchase()) {
   const address = await google.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => google.close());
 
+  const account = new auth.OAuth2({
+    credentials: { refresh_token: 'test' },
+    endpoints: { oauth2TokenUrl: `${address}/token` },
+  });
   const verifier = createGoogleVerifier({
     packageName: PACKAGE,
-    client: { rootUrl: address, auth: new auth.OAuth2({ credentials: { access_token: 'test' } }) },
+    client: { rootUrl: address, auth: account },
     pushSigner: {
       keysUrl: `${address}/certs`,
       issuers: [PUSH_CLAIMS.iss],
