@@ -1,6 +1,6 @@
-import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { expo } from './expo';
 
@@ -8,6 +8,8 @@ import { expo } from './expo';
 const PROJECT = 'dist/prebuild';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const APP_ENTITLEMENTS = 'ios/Predictions/Predictions.entitlements';
+const WIDGET_TARGET = 'ios/ExpoWidgetsTarget';
+const XCODE_PROJECT = 'ios/Predictions.xcodeproj/project.pbxproj';
 
 const read = (path) => readFileSync(`${PROJECT}/${path}`, 'utf8');
 
@@ -36,3 +38,43 @@ test.each(['SYSTEM_ALERT_WINDOW', 'READ_MEDIA_IMAGES', 'READ_EXTERNAL_STORAGE'])
     expect(read(ANDROID_MANIFEST)).toMatch(new RegExp(`${permission}"[^>]*tools:node="remove"`));
   },
 );
+
+test.each([
+  ['is a target', XCODE_PROJECT, 'com.apple.product-type.app-extension'],
+  ["has an id under the app's", XCODE_PROJECT, 'com.example.predictions.widgets'],
+  ['is a widget', `${WIDGET_TARGET}/Info.plist`, 'com.apple.widgetkit-extension'],
+  [
+    'comes in two sizes',
+    `${WIDGET_TARGET}/PredictionsWidget.swift`,
+    '[.systemSmall, .systemMedium]',
+  ],
+])("iOS's extension %s", (_, file, text) => {
+  expect(read(file)).toContain(text);
+});
+
+test.each([APP_ENTITLEMENTS, `${WIDGET_TARGET}/ExpoWidgetsTarget.entitlements`])(
+  '%s has the app group',
+  (file) => {
+    expect(read(file)).toMatch(
+      /application-groups<\/key>\s*<array>\s*<string>group\.com\.example\.predictions</,
+    );
+  },
+);
+
+describe.each(['SmallWidget', 'MediumWidget'])("Android's %s", (name) => {
+  test('has a receiver', () => {
+    expect(read(ANDROID_MANIFEST)).toContain(`<receiver android:name=".widget.${name}"`);
+  });
+
+  test('is redrawn every half hour', () => {
+    const provider = `android/app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`;
+
+    expect(read(provider)).toContain('android:updatePeriodMillis="1800000"');
+  });
+});
+
+test("Android's widgets have the app's serif", () => {
+  expect(readdirSync(`${PROJECT}/android/app/src/main/assets/fonts`)).toContain(
+    'Literata_500Medium.ttf',
+  );
+});

@@ -1,0 +1,1 @@
+export { WeeklyEmailScreen as default } from '../../../features/weekly-email/weekly-email-screen';

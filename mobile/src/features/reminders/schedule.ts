@@ -1,0 +1,56 @@
+import { isDealtWith, planReminders, type WorryFacts } from '@predictions/core';
+
+import type { Phone } from '../../data/phone';
+import type { Services } from '../../shell/services';
+import { FIRST_WORRY } from '../onboarding/answers';
+import { KNOWN_PERMISSION } from './remembered';
+
+/** Makes the step that brings the phone's notifications into line with the plan. */
+export function createScheduleStep(services: Services, phone: Phone): () => Promise<void> {
+  const { notifications, clock } = services;
+  // After a force-stop Android still lists alarms that it has cleared, so a launch sets them anew.
+  let isFirstRun = true;
+
+  return async () => {
+    const permission = await notifications.permission();
+    const existing = await notifications.scheduledIds();
+    const worries = permission === 'granted' ? worriesToRemindOf(phone) : null;
+    const plan = planReminders(worries ?? [], clock.now(), clock.timeZone());
+
+    const unwanted = existing.filter((id) => !plan.some((reminder) => reminder.id === id));
+    const missing = plan.filter(({ id }) => isFirstRun || !existing.includes(id));
+    // Cancelling comes first, to stay within the number that iOS keeps.
+    for (const id of unwanted) await notifications.cancel(id);
+    for (const reminder of missing) await notifications.schedule(reminder);
+    isFirstRun = false;
+
+    await dismissDealtWith(services, worries);
+    if (permission !== phone.local.get(KNOWN_PERMISSION)) {
+      phone.local.set(KNOWN_PERMISSION, permission);
+    }
+  };
+}
+
+/** Null when nobody on this phone wants reminders. */
+function worriesToRemindOf({ state, local }: Phone): WorryFacts[] | null {
+  const { account } = state.getState();
+
+  if (account === null) {
+    const firstWorry = local.get(FIRST_WORRY);
+    return firstWorry && [{ ...firstWorry, outcome: null, resolvedAt: null }];
+  }
+
+  const { remindersEnabled } = account.preferences.state.getState();
+  return remindersEnabled ? account.journal.state.getState().worries : null;
+}
+
+async function dismissDealtWith(
+  { notifications, clock }: Services,
+  worries: WorryFacts[] | null,
+): Promise<void> {
+  for (const { id, destination } of await notifications.delivered()) {
+    if (worries === null || isDealtWith(destination, worries, clock.now())) {
+      await notifications.dismiss(id);
+    }
+  }
+}

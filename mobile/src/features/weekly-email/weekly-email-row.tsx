@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../ui/list';
+
+export function WeeklyEmailRow(): ReactNode {
+  return (
+    <ListRow
+      icon="mail-outline"
+      title="Weekly email"
+      detail="Choose whether your report comes by email on Mondays."
+      onPress={() => router.navigate('/settings/weekly-email')}
+    />
+  );
+}
