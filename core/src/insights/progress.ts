@@ -16,10 +16,14 @@ export interface MonthScore {
   score: Score;
 }
 
+type Accuracy = Pick<Score, 'calibration' | 'resolved'>;
+
 export interface Trend {
   direction: Direction;
-  first: MonthScore;
-  latest: MonthScore;
+  /** The start of the month that divides `before` from `since`. */
+  midpoint: number;
+  before: Accuracy;
+  since: Accuracy;
 }
 
 export interface Lately {
@@ -51,13 +55,19 @@ export function scoreByMonth(
   });
 }
 
-/** From the first month with enough results to the latest. Null while it is too early to tell. */
+/**
+ * The later half of the months against the earlier half, since any two single months can differ
+ * by chance. Null until two months have enough results.
+ */
 export function trendOf(months: readonly MonthScore[]): Trend | null {
-  const [first, ...later] = months.filter(({ score }) => score.resolved >= MIN_RESOLVED_TO_COMPARE);
-  const latest = later.at(-1);
-  if (!first || !latest) return null;
+  const full = months.filter(({ score }) => score.resolved >= MIN_RESOLVED_TO_COMPARE);
+  const midpoint = full[Math.floor(full.length / 2)]?.start;
+  if (midpoint === undefined || full.length < 2) return null;
 
-  return { direction: directionOf(first.score, latest.score), first, latest };
+  const before = accuracyOver(months.filter(({ start }) => start < midpoint));
+  const since = accuracyOver(months.filter(({ start }) => start >= midpoint));
+
+  return { direction: directionOf(before, since), midpoint, before, since };
 }
 
 /** The last ten beside all those before, which shows a recovery that the running score hides. */
@@ -69,8 +79,15 @@ export function latelyAgainstEarlier(newestFirst: readonly Resolved<WorryFacts>[
   return { direction: directionOf(earlier, recent), earlier, recent };
 }
 
+function accuracyOver(months: MonthScore[]): Accuracy {
+  const resolved = months.reduce((sum, { score }) => sum + score.resolved, 0);
+  const weighted = months.reduce((sum, { score }) => sum + score.calibration * score.resolved, 0);
+
+  return { resolved, calibration: weighted / resolved };
+}
+
 // Rounded first, so that the verdict always agrees with the two percentages shown beside it.
-function directionOf(before: Score, after: Score): Direction {
+function directionOf(before: Accuracy, after: Accuracy): Direction {
   const change = wholePercent(after.calibration) - wholePercent(before.calibration);
   if (Math.abs(change) < MIN_POINTS_OF_CHANGE) return 'steady';
 

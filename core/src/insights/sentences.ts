@@ -2,13 +2,13 @@ import type { CategoryScore } from '../scoring/categories';
 import { categoriesInWords, formatPercent } from '../scoring/sentences';
 import type { Band } from './bands';
 import type { CameTrue } from './came-true';
-import { type Direction, type Lately, LATELY_COUNT, type MonthScore, type Trend } from './progress';
+import { type Direction, type Lately, LATELY_COUNT, type Trend } from './progress';
 
 const TOO_EARLY = "It's too early to tell.";
 
 const TREND_OPENINGS: Record<Direction, string> = {
   better: 'Your accuracy has improved',
-  steady: 'Your accuracy is about where it was',
+  steady: 'Your accuracy has held steady',
   worse: 'Your accuracy has dipped',
 };
 
@@ -34,10 +34,10 @@ export function misjudgedSentence(mostMisjudged: readonly CategoryScore[]): stri
 export function trendSentence(trend: Trend | null, nameMonth: (time: number) => string): string {
   if (trend === null) return TOO_EARLY;
 
-  const describe = ({ score, start }: MonthScore): string =>
-    `${formatPercent(score.calibration)} in ${nameMonth(start)}`;
+  const before = `${formatPercent(trend.before.calibration)} before ${nameMonth(trend.midpoint)}`;
+  const since = `${formatPercent(trend.since.calibration)} since`;
 
-  return `${TREND_OPENINGS[trend.direction]}, from ${describe(trend.first)} to ${describe(trend.latest)}.`;
+  return `${TREND_OPENINGS[trend.direction]}: ${before}, and ${since}.`;
 }
 
 export function latelySentence({ direction }: Lately): string {

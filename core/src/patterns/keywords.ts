@@ -2,61 +2,77 @@ import { stemmer } from 'stemmer';
 
 import { foldText } from '../text';
 import type { Worry } from '../worry/worry';
-import { MIN_WORD_LENGTH, topicWords } from './topic-words';
+import { type TopicWord, topicWordsIn } from './topic-words';
 
-/** One topic, in all the forms that the user wrote it in. */
-export interface Keyword {
+// The forms of a keyword all begin with the same few letters. Stemming is slow and most of a
+// journal's words are rare, so only the families of words that could matter are ever stemmed.
+const FAMILY_LETTERS = 3;
+
+/** One topic, in all the forms that the user wrote it in. Its `word` is the shortest of them. */
+export interface Keyword extends TopicWord {
   stem: string;
-  /** The shortest of those forms. */
-  word: string;
-  /** In the order that they were given. */
-  worries: Worry[];
 }
 
-/** Every topic in these worries, with the worries that mention it. */
-export function indexKeywords(worries: readonly Worry[]): Keyword[] {
+/** The keywords that the most worries mention, the strongest first. */
+export function strongestKeywords(worries: readonly Worry[], limit: number): Keyword[] {
+  const words = topicWordsIn(worries);
+  const contenders = familiesThatCouldRank(words, limit);
+
+  return mergeForms(words.filter((entry) => contenders.has(familyOf(entry)))).slice(0, limit);
+}
+
+/** The keyword of this worry that the most others share. Its worries include this one. */
+export function mostSharedKeyword(worry: Worry, others: readonly Worry[]): Keyword | undefined {
+  const families = new Set(topicWordsIn([worry]).map(familyOf));
+  const related = topicWordsIn([worry, ...others]).filter((entry) => families.has(familyOf(entry)));
+
+  return mergeForms(related).find((keyword) => keyword.worries.includes(worry));
+}
+
+function familyOf({ word }: TopicWord): string {
+  return word.slice(0, FAMILY_LETTERS);
+}
+
+/** A family's best keyword has no fewer worries than its top word, and no more than all its words. */
+function familiesThatCouldRank(words: TopicWord[], limit: number): Set<string> {
+  const byName = new Map<string, { name: string; atLeast: number; atMost: number }>();
+
+  for (const entry of words) {
+    const name = familyOf(entry);
+    const family = byName.get(name) ?? { name, atLeast: 0, atMost: 0 };
+    family.atLeast = Math.max(family.atLeast, entry.worries.length);
+    family.atMost += entry.worries.length;
+    byName.set(name, family);
+  }
+
+  const families = Array.from(byName.values()).sort(
+    (first, second) => second.atLeast - first.atLeast,
+  );
+  const toReach = families[limit - 1]?.atLeast ?? 0;
+
+  return new Set(families.filter(({ atMost }) => atMost >= toReach).map(({ name }) => name));
+}
+
+function mergeForms(words: TopicWord[]): Keyword[] {
   const byStem = new Map<string, Keyword>();
-  // People repeat themselves, so what stands between two spaces is read and stemmed only once.
-  const byChunk = new Map<string, Keyword[]>();
 
-  function keywordFor(word: string): Keyword {
+  for (const { word, worries } of words) {
     const stem = stemmer(foldText(word));
-    const keyword = byStem.get(stem) ?? { stem, word, worries: [] };
-    if (word.length < keyword.word.length) keyword.word = word;
-    byStem.set(stem, keyword);
+    const keyword = byStem.get(stem);
 
-    return keyword;
+    if (keyword === undefined) {
+      byStem.set(stem, { stem, word, worries });
+    } else {
+      keyword.worries = Array.from(new Set([...keyword.worries, ...worries]));
+      if (word.length < keyword.word.length) keyword.word = word;
+    }
   }
 
-  function readNewChunk(chunk: string): Keyword[] {
-    const keywords = topicWords(chunk).map(keywordFor);
-    byChunk.set(chunk, keywords);
-
-    return keywords;
-  }
-
-  // Hermes has no JIT, and these loops run for every word in the journal. Without one, forEach and
-  // the two early returns take a third off the time.
-  worries.forEach((worry) => {
-    const mention = ({ worries: mentions }: Keyword): void => {
-      if (mentions[mentions.length - 1] !== worry) mentions.push(worry);
-    };
-
-    worry.words?.text.split(' ').forEach((chunk) => {
-      if (chunk.length < MIN_WORD_LENGTH) return;
-
-      const keywords = byChunk.get(chunk) ?? readNewChunk(chunk);
-      if (keywords.length === 0) return;
-
-      keywords.forEach(mention);
-    });
-  });
-
-  return Array.from(byStem.values());
+  return Array.from(byStem.values()).sort(byStrength);
 }
 
-/** The most worries first. A tie goes by the alphabet, so that every phone shows the same order. */
-export function byStrength(first: Keyword, second: Keyword): number {
+/** A tie goes by the alphabet, so that every phone shows the same order. */
+function byStrength(first: Keyword, second: Keyword): number {
   if (first.worries.length === second.worries.length) return first.stem < second.stem ? -1 : 1;
 
   return second.worries.length - first.worries.length;

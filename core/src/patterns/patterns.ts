@@ -2,7 +2,7 @@ import { groupByCategory } from '../scoring/categories';
 import { type Score, scoreWorries } from '../scoring/score';
 import { DAY } from '../time';
 import { CATEGORIES, type Category, type Worry } from '../worry/worry';
-import { byStrength, indexKeywords } from './keywords';
+import { strongestKeywords } from './keywords';
 
 export const MIN_PATTERN_WORRIES = 3;
 export const CATEGORY_PATTERN_DAYS = 30;
@@ -25,10 +25,8 @@ export function findPatterns(worries: readonly Worry[], now: number): Pattern[] 
 }
 
 export function keywordPatterns(worries: readonly Worry[], limit: number): Pattern[] {
-  return indexKeywords(worries)
+  return strongestKeywords(worries, limit)
     .filter(isRepeated)
-    .sort(byStrength)
-    .slice(0, limit)
     .map((keyword) => patternOf(`keyword:${keyword.stem}`, keyword.word, keyword.worries));
 }
 

@@ -1,7 +1,7 @@
 import { detectCrisis } from '../crisis';
 import { type Score, scoreWorries } from '../scoring/score';
 import { isResolved, type Worry } from '../worry/worry';
-import { byStrength, indexKeywords } from './keywords';
+import { mostSharedKeyword } from './keywords';
 import { isMostlyFalseAlarms, MIN_PATTERN_WORRIES } from './patterns';
 
 export interface TrackRecord {
@@ -12,17 +12,15 @@ export interface TrackRecord {
 }
 
 /**
- * How worries like this open one turned out. Only its best-known keyword is tried: going through
+ * How worries like this open one turned out. Only its most shared keyword is tried: going through
  * the others until one looked comforting would be picking the evidence.
  */
 export function trackRecordFor(worry: Worry, worries: readonly Worry[]): TrackRecord | null {
   if (isResolved(worry) || worry.words === null) return null;
   // Someone at risk must never be told that this has been a false alarm before.
-  if (detectCrisis(worry.words.text)) return null;
+  if (Object.values(worry.words).some((text) => detectCrisis(text))) return null;
 
-  const [keyword] = indexKeywords([worry, ...worries.filter(isResolved)])
-    .filter((candidate) => candidate.worries[0] === worry)
-    .sort(byStrength);
+  const keyword = mostSharedKeyword(worry, worries.filter(isResolved));
   if (keyword === undefined) return null;
 
   const score = scoreWorries(keyword.worries);

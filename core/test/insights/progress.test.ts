@@ -45,9 +45,9 @@ describe('the trend', () => {
   const trendOf = (...groups) => trendSentence(insightsOf(...groups).trend, nameMonth);
 
   test.each([
-    [80, 20, 'Your accuracy has improved, from 36% in 2027-01 to 96% in 2027-02.'],
-    [20, 15, 'Your accuracy is about where it was, from 96% in 2027-01 to 98% in 2027-02.'],
-    [20, 30, 'Your accuracy has dipped, from 96% in 2027-01 to 91% in 2027-02.'],
+    [80, 20, 'Your accuracy has improved: 36% before 2027-02, and 96% since.'],
+    [20, 15, 'Your accuracy has held steady: 96% before 2027-02, and 98% since.'],
+    [20, 30, 'Your accuracy has dipped: 96% before 2027-02, and 91% since.'],
   ])('from false alarms at %i percent to ones at %i reads "%s"', (before, after, sentence) => {
     expect(trendOf(falseAlarms(5, '2027-01-10', before), falseAlarms(5, '2027-02-10', after))).toBe(
       sentence,
@@ -64,10 +64,14 @@ describe('the trend', () => {
     );
   });
 
-  test('is not swung by a month that has barely begun', () => {
-    const settled = [...falseAlarms(5, '2027-01-10', 80), ...falseAlarms(5, '2027-02-10', 20)];
+  test('is not swung by one good month among larger ones', () => {
+    const usual = ['2026-11-10', '2026-12-10', '2027-01-10'].flatMap((day) =>
+      falseAlarms(30, day, 50),
+    );
 
-    expect(trendOf(settled, falseAlarms(1, '2027-03-01', 100))).toMatch('has improved');
+    expect(trendOf(usual, falseAlarms(5, '2027-02-10', 0))).toBe(
+      'Your accuracy has held steady: 75% before 2027-01, and 79% since.',
+    );
   });
 });
 

@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { indexKeywords } from '../../src/patterns/keywords';
+import { strongestKeywords } from '../../src/patterns/keywords';
 import { aWorry } from '../support/worries';
 
+const worriesAbout = (texts) => texts.map((text) => aWorry({ text }));
+
 function countsIn(...texts) {
-  const keywords = indexKeywords(texts.map((text) => aWorry({ text })));
+  const keywords = strongestKeywords(worriesAbout(texts), 10);
 
   return Object.fromEntries(keywords.map(({ word, worries }) => [word, worries.length]));
 }
@@ -20,6 +22,16 @@ test.each([
 
 test('a keyword is a word that was written, never its stem', () => {
   expect(countsIn('presentations', 'presentation')).toEqual({ presentation: 2 });
+});
+
+test('rare forms of one keyword together outrank a more common word', () => {
+  const worries = worriesAbout(['rent', 'rent', 'fail', 'fails', 'failing']);
+
+  expect(strongestKeywords(worries, 1)).toMatchObject([{ word: 'fail' }]);
+});
+
+test('words that only begin alike stay apart', () => {
+  expect(countsIn('car', 'card', 'career')).toEqual({ car: 1, card: 1, career: 1 });
 });
 
 test('a word repeated in one worry counts once', () => {
@@ -41,5 +53,5 @@ test.each(['ill', 'news', 'job', 'constructor', 'работа'])('"%s" can be a 
 });
 
 test('a worry whose words cannot be opened has no keywords', () => {
-  expect(indexKeywords([aWorry({ words: null })])).toEqual([]);
+  expect(strongestKeywords([aWorry({ words: null })], 10)).toEqual([]);
 });

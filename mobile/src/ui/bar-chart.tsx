@@ -33,6 +33,7 @@ export function BarChart({ label, bars, max }: Props): ReactNode {
   function draw(width: number): ReactNode {
     const slot = width / bars.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, slot * BAR_SHARE_OF_SLOT);
+    const gap = slot - barWidth;
 
     return (
       <>
@@ -41,13 +42,13 @@ export function BarChart({ label, bars, max }: Props): ReactNode {
             value,
             frontColor: standsOut ? colors.accent : colors.accent + HALF_OPAQUE,
           }))}
-          width={width}
+          width={width - gap}
           height={HEIGHT}
           maxValue={max}
           noOfSections={2}
           barWidth={barWidth}
-          spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          spacing={gap}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={CORNER}
           barBorderTopRightRadius={CORNER}
@@ -59,8 +60,8 @@ export function BarChart({ label, bars, max }: Props): ReactNode {
           xAxisLabelsHeight={0}
           hideYAxisText
           yAxisThickness={0}
-          // The library reads 0 as unset, and would leave a margin for labels.
-          yAxisLabelWidth={0.1}
+          // Stands in for initialSpacing, whose effect depends on the layout engine.
+          yAxisLabelWidth={gap / 2}
         />
         <Row gap="none" align="flex-start">
           {bars.map(({ mark }, index) => (

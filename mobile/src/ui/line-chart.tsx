@@ -42,6 +42,7 @@ export function LineChart({ label, points, max, unit = '' }: Props): ReactNode {
           height={HEIGHT}
           maxValue={max}
           noOfSections={2}
+          showFractionalValues={false}
           spacing={spacing}
           initialSpacing={spacing / 2}
           endSpacing={0}

@@ -30,13 +30,13 @@ export function reportAsHtml(report: TherapistReport): string {
         <h1>Worries and what happened</h1>
         <p class="muted">${dates.day(period.start)} to ${dates.day(period.end - 1)}</p>
         ${score ? findings(score, report, dates) : '<p class="headline">Nothing was resolved in these dates.</p>'}
-        <h2>The worries</h2>
+        ${section('How to read this', `<p class="muted">${METHOD}</p>`)}
+        <h2 class="${score ? 'new-page' : ''}">The worries</h2>
         <p class="muted">
           ${countWorries(worries.length)} logged or resolved in these dates.
           ${includesWords ? '' : 'The words were left out.'}
         </p>
         ${worryTable(report, dates)}
-        ${section('How to read this', `<p class="muted">${METHOD}</p>`)}
       </body>
     </html>`;
 }

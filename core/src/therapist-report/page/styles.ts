@@ -11,9 +11,10 @@ export const STYLES = `
   body { margin: 0; color: ${INK.text}; font: 10pt/1.45 -apple-system, Roboto, sans-serif; }
   h1, h2, .headline, .figures b { font-family: Georgia, serif; font-weight: normal; }
   h1 { margin: 0; font-size: 22pt; }
-  h2 { margin: 18pt 0 6pt; font-size: 13pt; break-after: avoid; }
+  h2 { margin: 14pt 0 6pt; font-size: 13pt; break-after: avoid; }
   p { margin: 0 0 4pt; }
   section, tbody { break-inside: avoid; }
+  .new-page { break-before: page; }
   svg { display: block; width: 100%; font-size: 10px; }
   .muted { color: ${INK.muted}; font-size: 9pt; }
   .headline { margin: 14pt 0 10pt; font-size: 15pt; }

@@ -48,5 +48,5 @@ function basisOf({ trend, score }: Insights): string {
     return `From ${countResolved(score.resolved)}. A trend needs two months with ${MIN_RESOLVED_TO_COMPARE} or more each.`;
   }
 
-  return `Those two months rest on ${trend.first.score.resolved} and ${countResolved(trend.latest.score.resolved)}.`;
+  return `From ${countResolved(trend.before.resolved)} before, and ${trend.since.resolved} since.`;
 }
