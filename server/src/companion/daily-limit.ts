@@ -11,7 +11,7 @@ interface Use {
   kind: UsageKind;
 }
 
-export const DAILY_LIMITS: Record<UsageKind, number> = {
+const DAILY_LIMITS: Record<UsageKind, number> = {
   message: MAX_MESSAGES_PER_DAY,
   lesson: 8,
   report: MAX_MESSAGES_PER_DAY,

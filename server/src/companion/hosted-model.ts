@@ -27,7 +27,7 @@ export function createHostedModel(environment: CompanionEnvironment): CompanionM
           model: environment.COMPANION_MODEL_NAME,
           messages: [
             { role: 'system', content: instructions },
-            ...turns.map(({ role, text }) => ({ role, content: text })),
+            ...turns.map(({ role, text }) => ({ role, content: wellFormed(text) })),
           ],
           response_format: zodResponseFormat(format, task),
           max_tokens: maxLength + TOKENS_AROUND_THE_TEXT,
@@ -43,4 +43,9 @@ export function createHostedModel(environment: CompanionEnvironment): CompanionM
       return modelAnswerSchema.parse(JSON.parse(content ?? ''));
     },
   };
+}
+
+/** llama-server refuses half an emoji, and quotes the message in its log as it does so. */
+function wellFormed(text: string): string {
+  return Buffer.from(text).toString();
 }

@@ -1,5 +1,4 @@
 import {
-  detectCrisis,
   KEYWORD_PLACEHOLDER,
   type LessonAnswer,
   lessonAnswerSchema,
@@ -9,6 +8,7 @@ import {
 } from '@predictions/core';
 
 import type { CompanionModel, Prompt } from './companion-model';
+import { speaksOfSelfHarm } from './self-harm';
 
 const INSTRUCTIONS = `You edit lessons for a seven-day self-help program about worry. Reword the lesson you are given in a warm, plain, adult voice. Keep its meaning, its cautions, its length and its paragraphs, with a blank line between them. Add no promise, odds, diagnosis or medical advice, and no markdown.
 
@@ -27,7 +27,7 @@ export async function askForLesson(
   if (text.includes(KEYWORD_PLACEHOLDER) !== request.hasKeyword) {
     throw new Error('The model dropped or invented the placeholder.');
   }
-  if (detectCrisis(text)) throw new Error('The model wrote about self-harm.');
+  if (speaksOfSelfHarm(text)) throw new Error('The model wrote about self-harm.');
 
   return lessonAnswerSchema.parse({ kind: 'lesson', text });
 }

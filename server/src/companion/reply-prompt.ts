@@ -10,7 +10,7 @@ import {
 import type { Prompt } from './companion-model';
 
 /** In UTF-8 bytes. No token is shorter than a byte, so this bounds a prompt for any model. */
-export const CONVERSATION_BUDGET = 6000;
+const CONVERSATION_BUDGET = 6000;
 
 const WHEN_TO_SUGGEST: Record<ExerciseId, string> = {
   breathing: 'a racing body',

@@ -7,6 +7,7 @@ import {
 
 import type { CompanionModel } from './companion-model';
 import { replyPrompt } from './reply-prompt';
+import { speaksOfSelfHarm } from './self-harm';
 
 type Reply = { kind: 'crisis' } | { kind: 'reply'; text: string; exercise?: ExerciseId };
 
@@ -20,9 +21,7 @@ export async function askForReply(
   signal: AbortSignal,
 ): Promise<Reply> {
   const { atRisk, text, exercise } = await model.answer(replyPrompt(conversation), signal);
-
-  // The model's own words are checked too, in case it has been talked into the subject.
-  if (atRisk || detectCrisis(text)) return { kind: 'crisis' };
+  if (atRisk || speaksOfSelfHarm(text)) return { kind: 'crisis' };
 
   return { kind: 'reply', text: messageTextSchema.parse(text), exercise: exercise ?? undefined };
 }

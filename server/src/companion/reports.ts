@@ -19,5 +19,5 @@ export async function reportReply(
       .values({ userId, text, reportedAt: new Date(clock.now()) })
       .execute(),
   );
-  log.warn('A companion reply was reported');
+  log.info('A companion reply was reported');
 }

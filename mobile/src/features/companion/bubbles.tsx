@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '../../ui/theme';
+import { radius, space, themedStyles, useColors } from '../../ui/theme';
 import { exerciseHref } from '../tools/exercise-href';
 import { ReportButton } from './report-button';
 
@@ -59,6 +59,7 @@ export function WaitingBubble(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   bubble: {
+    maxWidth: '85%',
     flexShrink: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
@@ -66,7 +67,6 @@ const useStyles = themedStyles((colors) => ({
   },
   user: {
     alignSelf: 'flex-end',
-    marginStart: TOUCH_TARGET,
     borderBottomEndRadius: space.xs,
     backgroundColor: colors.accentSoft,
   },

@@ -1,3 +1,5 @@
+import { countOf } from '@predictions/core';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Text } from '../../ui/text';
@@ -18,12 +20,14 @@ interface Props {
 
 /** What follows the last message. */
 export function ChatEnding({ status, awaitsReply, onRetry }: Props): ReactNode {
-  useAnnouncement(announcementOf(status));
+  const isFocused = useIsFocused();
+
+  useAnnouncement(isFocused ? announcementOf(status) : undefined);
 
   if (status.kind === 'waiting') return <WaitingBubble />;
 
   if (awaitsReply) {
-    const failure = status.kind === 'failed' ? status.failure : 'unavailable';
+    const failure = status.kind === 'failed' ? status.failure : null;
     return <UnansweredNotice failure={failure} onRetry={onRetry} />;
   }
 
@@ -52,5 +56,5 @@ function announcementOf(status: SendingStatus): string | undefined {
 function describeRemaining(messagesLeft: number): string {
   if (messagesLeft === 0) return 'That was the last reply for today. Tools are always open.';
 
-  return `${messagesLeft} more ${messagesLeft === 1 ? 'message' : 'messages'} today`;
+  return `${countOf(messagesLeft, 'more message')} today`;
 }

@@ -73,7 +73,7 @@ function ChatFrame({
     <ScreenFrame>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <ChatBanner messages={messages} />
-        {children}
+        <Column fill>{children}</Column>
         <Column gap="sm" style={styles.footer}>
           {footer}
         </Column>
@@ -85,5 +85,10 @@ function ChatFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   empty: { flexGrow: 1, paddingHorizontal: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: space.md },
+  footer: {
+    flexShrink: 1,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
 });

@@ -26,7 +26,7 @@ export function CompanionIntro({ onAgree }: { onAgree: () => void }): ReactNode 
         <ListRow
           icon="help-buoy-outline"
           title="It can't help in an emergency"
-          detail="No person is watching this chat. To reach one, tap Help at the top of the screen."
+          detail="No person is watching this chat. To find someone to talk to, tap Help at the top of the screen."
         />
       </List>
     </Screen>

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH, messageProblem, textLength } from '@predictions/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { LocalValue } from '../../data/local-values';
@@ -27,6 +27,7 @@ export function Composer({ isWaiting, onSend }: Props): ReactNode {
   const [draft, setDraft] = useDraft(useAccount().local, MESSAGE_DRAFT);
   const length = textLength(draft);
   const problem = length === 0 ? undefined : messageProblem(draft);
+  const isHeldBack = isWaiting || problem !== undefined;
 
   function send(): void {
     if (onSend(draft)) setDraft('');
@@ -34,8 +35,10 @@ export function Composer({ isWaiting, onSend }: Props): ReactNode {
 
   return (
     <>
-      {/* A message that is too long to send would otherwise never be checked. */}
-      {problem !== undefined && <HelpOffer texts={[draft]} />}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.offer}>
+        {/* Messages are checked as they are sent, and this one cannot be sent yet. */}
+        {isHeldBack && <HelpOffer texts={[draft]} />}
+      </ScrollView>
       <FieldError message={problem} />
       {length >= COUNT_FROM && (
         <Text variant="caption" color="muted">
@@ -55,7 +58,7 @@ export function Composer({ isWaiting, onSend }: Props): ReactNode {
           kind="primary"
           icon="arrow-up"
           label="Send"
-          disabled={isWaiting || length === 0 || problem !== undefined}
+          disabled={isHeldBack || length === 0}
           onPress={send}
         />
       </Row>
@@ -64,5 +67,6 @@ export function Composer({ isWaiting, onSend }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  offer: { flexGrow: 0 },
   input: { flex: 1, minHeight: TOUCH_TARGET, maxHeight: 120, borderRadius: radius.card },
 });

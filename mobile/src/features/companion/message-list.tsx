@@ -1,5 +1,5 @@
 import { type ChatMessage, HOUR } from '@predictions/core';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
 import { useDateFormat } from '../../shell/use-date-format';
@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { GUTTER, space } from '../../ui/theme';
 import { ReplyBubble, UserBubble } from './bubbles';
 import { CrisisCard } from './crisis-card';
+import { useFollowNewest } from './use-follow-newest';
 
 interface Props {
   /** The oldest first. */
@@ -20,18 +21,14 @@ export function MessageList({ messages, ending }: Props): ReactNode {
   const formatTime = useDateFormat('dayAndTime');
   const list = useRef<FlatList<ChatMessage>>(null);
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
-  const newestId = newestFirst[0]?.id;
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [newestId]);
+  const { onListLayout, onNewestLayout, stopFollowing } = useFollowNewest(list, messages);
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
     const earlier = newestFirst[index + 1];
     const later = newestFirst[index - 1];
 
     return (
-      <Column style={styles.message}>
+      <Column style={styles.message} onLayout={later ? undefined : onNewestLayout}>
         {!inOneSitting(earlier, message) && (
           <Text variant="tag" color="muted" centered style={styles.time}>
             {formatTime(message.createdAt)}
@@ -54,6 +51,8 @@ export function MessageList({ messages, ending }: Props): ReactNode {
       data={newestFirst}
       renderItem={renderMessage}
       ListHeaderComponent={ending}
+      onLayout={onListLayout}
+      onScrollBeginDrag={stopFollowing}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

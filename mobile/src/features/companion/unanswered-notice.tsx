@@ -27,6 +27,12 @@ const UNAVAILABLE: Wording = {
   link: linkTo('breathing'),
 };
 
+const NO_REPLY_YET: Wording = {
+  ...UNAVAILABLE,
+  icon: 'chatbubble-outline',
+  title: 'This message has no reply yet',
+};
+
 export const FAILURE_WORDING: Record<ChatFailure, Wording> = {
   unavailable: UNAVAILABLE,
   unexpected: UNAVAILABLE,
@@ -51,12 +57,13 @@ export const FAILURE_WORDING: Record<ChatFailure, Wording> = {
 };
 
 interface Props {
-  failure: ChatFailure;
+  /** Null when it is not known, as after a restart. */
+  failure: ChatFailure | null;
   onRetry: () => void;
 }
 
 export function UnansweredNotice({ failure, onRetry }: Props): ReactNode {
-  const { link, ...wording } = FAILURE_WORDING[failure];
+  const { link, ...wording } = failure ? FAILURE_WORDING[failure] : NO_REPLY_YET;
 
   return (
     <Notice {...wording}>

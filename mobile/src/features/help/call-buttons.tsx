@@ -7,11 +7,15 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 /** A region's emergency number and crisis line, each under the reason to use it. */
-export function CallButtons({ help: { emergency, line } }: { help: RegionalHelp }): ReactNode {
+export function CallButtons({
+  help: { name, emergency, line },
+}: {
+  help: RegionalHelp;
+}): ReactNode {
   const openLink = useOpenLink();
 
   return (
-    <Column gap="xl">
+    <Column gap="lg">
       <Column>
         <Text>
           If you might hurt yourself, or anyone is in danger, contact your local emergency services
@@ -25,36 +29,39 @@ export function CallButtons({ help: { emergency, line } }: { help: RegionalHelp 
           />
         )}
       </Column>
-      <Column>
-        <Column gap="xs">
-          <Text variant="label">{line?.name ?? 'Talk to someone'}</Text>
-          <Text variant="caption" color="muted">
-            A person will listen. You don’t have to be in danger to reach out.
-          </Text>
-        </Column>
-        {line ? (
+      <Column gap="xs">
+        <Text variant="label">{line?.name ?? 'Talk to someone'}</Text>
+        <Text variant="caption" color="muted">
+          A person will listen. You don't have to be in danger to reach out.
+        </Text>
+      </Column>
+      {line ? (
+        <Column gap="sm">
           <Button
             kind="secondary"
             icon="call-outline"
             label={`Call ${line.number}`}
             onPress={() => openLink(phoneUrl('tel', line.number))}
           />
-        ) : (
-          <Button
-            icon="globe-outline"
-            label="Find a crisis line"
-            onPress={() => openLink(HELPLINE_DIRECTORY_URL)}
-          />
-        )}
-        {line?.takesTexts && (
-          <Button
-            kind="secondary"
-            icon="chatbox-outline"
-            label={`Text ${line.number}`}
-            onPress={() => openLink(phoneUrl('sms', line.number))}
-          />
-        )}
-      </Column>
+          {line.takesTexts && (
+            <Button
+              kind="secondary"
+              icon="chatbox-outline"
+              label={`Text ${line.number}`}
+              onPress={() => openLink(phoneUrl('sms', line.number))}
+            />
+          )}
+          <Text variant="caption" color="muted" centered>
+            Numbers for: {name}
+          </Text>
+        </Column>
+      ) : (
+        <Button
+          icon="globe-outline"
+          label="Find a crisis line"
+          onPress={() => openLink(HELPLINE_DIRECTORY_URL)}
+        />
+      )}
     </Column>
   );
 }

@@ -21,17 +21,27 @@ export function CrisisLines(): ReactNode {
   const openLink = useOpenLink();
   const [region, setRegion] = useHelpRegion();
   const [isChoosing, setIsChoosing] = useState(false);
-  const help = REGIONAL_HELP[region];
 
   function choose(next: HelpRegion): void {
     setRegion(next);
     setIsChoosing(false);
   }
 
+  if (isChoosing) {
+    return (
+      <ChoiceChips
+        label="Where are you?"
+        options={REGION_OPTIONS}
+        value={region}
+        onChange={choose}
+      />
+    );
+  }
+
   return (
     <Column>
       <Card>
-        <CallButtons help={help} />
+        <CallButtons help={REGIONAL_HELP[region]} />
       </Card>
       <List>
         <ListRow
@@ -43,18 +53,9 @@ export function CrisisLines(): ReactNode {
         <ListRow
           icon="location-outline"
           title="Change country"
-          detail={`Now showing: ${help.name}`}
-          onPress={() => setIsChoosing(!isChoosing)}
+          onPress={() => setIsChoosing(true)}
         />
       </List>
-      {isChoosing && (
-        <ChoiceChips
-          label="Where are you?"
-          options={REGION_OPTIONS}
-          value={region}
-          onChange={choose}
-        />
-      )}
     </Column>
   );
 }

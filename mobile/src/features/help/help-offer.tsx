@@ -8,8 +8,8 @@ import { useAnnouncement } from '../../ui/use-announcement';
 
 // The check is too slow for every keystroke, so it waits for a pause in the typing.
 const PAUSE = 500;
-// Twice what any field accepts. A huge paste must not freeze the screen.
-const MAX_CHECKED_LENGTH = 2000;
+// Far more than any field accepts, but a huge paste must not freeze the screen.
+const MAX_CHECKED_LENGTH = 5000;
 const SEPARATOR = '\0';
 
 const TITLE = 'That sounds like a lot to carry';

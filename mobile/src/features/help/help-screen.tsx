@@ -6,6 +6,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { exerciseHref } from '../tools/exercise-href';
+import { EXERCISE_ICONS } from '../tools/exercise-icons';
 import { CrisisLines } from './crisis-lines';
 import { IfSignedIn } from './if-signed-in';
 import { SafetyPlanSection } from './safety-plan-section';
@@ -20,13 +21,13 @@ export function HelpScreen(): ReactNode {
       <Section title="For the next few minutes">
         <List>
           <ListRow
-            icon="hand-left-outline"
+            icon={EXERCISE_ICONS.grounding}
             title="Grounding"
             detail="Come back to the room, one sense at a time"
             onPress={() => router.navigate(exerciseHref('grounding'))}
           />
           <ListRow
-            icon="square-outline"
+            icon={EXERCISE_ICONS.breathing}
             title="Box breathing"
             detail="Slow your breath, four counts at a time"
             onPress={() => router.navigate(exerciseHref('breathing'))}
