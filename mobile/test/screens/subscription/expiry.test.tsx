@@ -3,7 +3,7 @@ import { anExpiredSubscription, aSubscription } from '@predictions/core/test/sup
 import { NOW } from '@predictions/core/test/support/worries';
 import { screen } from '@testing-library/react-native';
 
-import { happen, tap } from '../../../../test/support/app/gestures';
+import { tap } from '../../../../test/support/app/gestures';
 import { launch, openApp } from '../../../../test/support/app/open-app';
 import { KNOWN_ENTITLEMENT } from '../../../src/features/paywall/remembered';
 import { findWorryForm } from './steps';

@@ -2,7 +2,6 @@ import { generateKeyPairSync, randomInt } from 'node:crypto';
 
 import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library';
 import { EXAMPLE_APP } from '@predictions/dev-server/stand-ins/published-app';
-import { Response } from 'node-fetch';
 
 import { createAppleVerifier } from '../../../src/billing/apple/apple-verifier';
 import { signAsApple, TEST_ROOT } from './test-chain';
