@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../shell/not-found-screen';
+export { RedirectToStart as default } from '../shell/redirect-to-start';

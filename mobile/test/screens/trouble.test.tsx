@@ -1,8 +1,8 @@
 import { aWorry } from '@predictions/core/test/support/worries';
 import { screen } from '@testing-library/react-native';
 
-import { tap } from '../../../test/support/app/gestures';
-import { openApp } from '../../../test/support/app/open-app';
+import { goBack, tap } from '../../../test/support/app/gestures';
+import { openApp, openFreshInstall } from '../../../test/support/app/open-app';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,6 +24,20 @@ test('a link that leads nowhere opens Home', async () => {
   expect(await screen.findByRole('button', { name: '+ Worry' })).toBeOnTheScreen();
 });
 
+test('a link that leads nowhere opens onboarding on a fresh install', async () => {
+  await openFreshInstall({ at: '/no/such/page' });
+
+  expect(await screen.findByText('Put your fears to the test')).toBeOnTheScreen();
+});
+
+test('Back from a link to crisis help leads to Home', async () => {
+  await openApp({ at: '/help' });
+
+  await goBack();
+
+  expect(await screen.findByRole('button', { name: '+ Worry' })).toBeOnTheScreen();
+});
+
 describe('a screen that crashes', () => {
   let breakage;
 
@@ -40,6 +54,10 @@ describe('a screen that crashes', () => {
 
   test('gives a calm page', () => {
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  });
+
+  test('keeps crisis help within reach', () => {
+    expect(screen.getByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
   });
 
   test('can be tried again', async () => {

@@ -12,6 +12,7 @@ import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
 import { TodayInProgram } from '../program/program-card';
 import { JournalNotices } from '../recovery/journal-notices';
+import { RecoveryOffer } from '../recovery/recovery-offer';
 import { ScoreSummary } from '../scores/score-summary';
 import { MilestoneCelebration } from '../tree/milestone-celebration';
 import { TreeProgress } from '../tree/tree-progress';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactNode {
 
   const after = (
     <>
+      <RecoveryOffer />
       <TodayInProgram />
       {score && (
         <List>

@@ -25,7 +25,7 @@ export function SignInScreen(): ReactNode {
         <ListRow
           icon="stats-chart-outline"
           title="What our server sees"
-          detail="Categories, probabilities, times, outcomes and your settings. It reads a chat only to answer it."
+          detail="Categories, probabilities, times and outcomes, and your settings, subscription and invitations. It reads a chat only to answer it."
         />
         <ListRow
           icon="eye-off-outline"

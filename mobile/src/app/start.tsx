@@ -1,0 +1,1 @@
+export { RedirectToStart as default } from '../shell/redirect-to-start';
