@@ -1,4 +1,8 @@
-import { isoTimeSchema, toIsoTime } from '../time';
+import { z } from 'zod';
+
+import { toIsoTime } from '../time';
+
+const ISO_TIME = z.regexes.datetime({ offset: true });
 
 type Fields = Record<string, unknown>;
 
@@ -14,9 +18,10 @@ export function withReadableTimes(record: object): Fields {
 /** A time that cannot be read becomes NaN, which the record's own schema then refuses. */
 export function withNumericTimes(record: object): Fields {
   return mapTimes(record, (time) => {
-    const parsed = isoTimeSchema.safeParse(time);
+    // RFC 3339 allows a space between the date and the time.
+    const text = typeof time === 'string' ? time.replace(' ', 'T') : '';
 
-    return parsed.success ? Date.parse(parsed.data) : NaN;
+    return ISO_TIME.test(text) ? Date.parse(text) : NaN;
   });
 }
 

@@ -23,6 +23,7 @@ test.each([
   ['on one line', JSON.stringify(JSON.parse(text))],
   ['indented with tabs', JSON.stringify(JSON.parse(text), null, '\t')],
   ['with escaped letters', text.replace('ë', '\\u00eb')],
+  ['with a space before the hour', text.replace('T11:', ' 11:')],
   ['with a time in another zone', text.replace('T11:00:00.000Z', 'T12:00:00+01:00')],
 ])('an export saved %s gives back its worry', (_how, saved) => {
   expect(valuesIn(saved)).toEqual([worry]);
@@ -54,6 +55,7 @@ test.each([
   ['a list that is no list', 'damaged', () => withFields({ worries: 'none' })],
   ['a later format', 'newerVersion', () => withFields({ version: 2, worries: {} })],
   ['a million open brackets', 'tooDeep', () => text + '['.repeat(1_000_000)],
+  ['a string of endless escapes', 'damaged', () => `${text}"${'\\"'.repeat(20_000_000)}`],
   ['a file past the size limit', 'tooLarge', () => text.padEnd(MAX_IMPORT_BYTES + 1)],
   [
     'one record too many',

@@ -33,10 +33,14 @@ function commonFields(event: Event): Event {
   };
 }
 
-/** Without the message: parsers and native modules quote the text that they were given. */
+/**
+ * Without the message, since parsers and native modules quote the text that they were given. Sentry
+ * can take a message's later lines for frames, so function names are left to the source map too.
+ * Every file name has already been replaced with the bundle's.
+ */
 function safeException({ type, mechanism, stacktrace }: Exception): Exception {
   const frames = stacktrace?.frames?.map((frame) =>
-    pick(frame, ['filename', 'function', 'lineno', 'colno', 'in_app']),
+    pick(frame, ['filename', 'lineno', 'colno', 'in_app']),
   );
 
   return {

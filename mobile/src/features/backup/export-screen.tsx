@@ -1,4 +1,4 @@
-import { countOf, countWorries, writeExport } from '@predictions/core';
+import { countOf, writeExport } from '@predictions/core';
 import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -35,7 +35,7 @@ export function ExportScreen(): ReactNode {
       <Intro
         icon="document-outline"
         title="A copy that is yours"
-        message={`One file with your ${countWorries(journal.worries.length)}, exercises, safety plan, program, chat and settings. You can import it on any phone.`}
+        message="One file with your worries, exercises, safety plan, program, chat and settings. You can import it on any phone."
       />
       <Gaps />
       <Notice

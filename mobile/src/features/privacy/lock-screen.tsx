@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
@@ -10,14 +10,15 @@ import { GUTTER, space, themedStyles } from '../../ui/theme';
 import { CrisisLines } from '../help/crisis-lines';
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
-  const styles = useStyles();
   const [showsHelp, setShowsHelp] = useState(false);
 
   // An open keyboard would go on typing into the hidden field, and suggest its words.
   useEffect(() => Keyboard.dismiss(), []);
 
-  // Android's Back would otherwise move through the hidden screens.
+  // Back would otherwise move through the hidden screens.
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
+
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (showsHelp) setShowsHelp(false);
       else BackHandler.exitApp();
@@ -27,30 +28,48 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
     return () => subscription.remove();
   }, [showsHelp]);
 
+  if (showsHelp) {
+    return (
+      <Page
+        actions={<Button kind="quiet" label="Close help" onPress={() => setShowsHelp(false)} />}
+      >
+        <Text variant="title">Crisis help</Text>
+        <CrisisLines />
+      </Page>
+    );
+  }
+
+  const actions = (
+    <>
+      <Button label="Unlock" onPress={onUnlock} />
+      <Button
+        kind="quiet"
+        icon="help-buoy-outline"
+        label="Crisis help"
+        onPress={() => setShowsHelp(true)}
+      />
+    </>
+  );
+
+  return (
+    <Page actions={actions}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title="Predictions is locked"
+        message="Use your face, fingerprint or passcode."
+      />
+    </Page>
+  );
+}
+
+function Page({ actions, children }: { actions: ReactNode; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+
   return (
     <SafeAreaView aria-modal style={styles.page}>
-      <ScrollView contentContainerStyle={styles.content}>
-        {showsHelp ? (
-          <>
-            <Text variant="title">Crisis help</Text>
-            <CrisisLines />
-          </>
-        ) : (
-          <EmptyState
-            icon="lock-closed-outline"
-            title="Predictions is locked"
-            message="Open it as you open this phone."
-          />
-        )}
-      </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       <Column gap="sm" style={styles.actions}>
-        <Button kind={showsHelp ? 'secondary' : 'primary'} label="Unlock" onPress={onUnlock} />
-        <Button
-          kind="quiet"
-          icon={showsHelp ? 'close' : 'help-buoy-outline'}
-          label={showsHelp ? 'Close help' : 'Crisis help'}
-          onPress={() => setShowsHelp(!showsHelp)}
-        />
+        {actions}
       </Column>
     </SafeAreaView>
   );

@@ -18,7 +18,7 @@ export const PRIVACY_FACTS: FactGroup[] = [
       {
         icon: 'heart-outline',
         title: 'How you felt',
-        detail: 'Your ratings, how a fear compared, and whether the app offered you crisis help.',
+        detail: 'Your ratings in exercises, and how you coped when a fear came true.',
       },
     ],
   },
@@ -35,13 +35,13 @@ export const PRIVACY_FACTS: FactGroup[] = [
         icon: 'person-outline',
         title: 'Your account',
         detail:
-          'Your sign-in id, anxiety types and other settings, time zone, subscription, invitations, notification address, and any email address that you give us.',
+          'Your sign-in id, anxiety types and other settings, time zone, subscription, invitations, push token, and any email address that you give us.',
       },
       {
         icon: 'chatbubble-outline',
         title: 'A chat, while we answer it',
         detail:
-          'Our server reads your last 20 messages to write a reply, and keeps only a daily count. A reply that you report is kept so that we can review it.',
+          'Our server reads your last 20 messages to write a reply, and keeps only a daily count. A reply that you report is kept with your account, so that we can review it.',
       },
       {
         icon: 'bug-outline',
@@ -52,11 +52,11 @@ export const PRIVACY_FACTS: FactGroup[] = [
     ],
   },
   {
-    heading: 'We never',
+    heading: 'It stays yours',
     facts: [
       {
         icon: 'eye-off-outline',
-        title: 'Show ads, track you or sell your data',
+        title: 'No ads, no tracking, no selling',
         detail: 'You can export your journal, or delete it all, whenever you like.',
       },
     ],

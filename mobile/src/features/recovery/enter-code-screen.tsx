@@ -60,6 +60,9 @@ export function EnterCodeScreen(): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}
+        // One line is too short to show the whole code on a small phone.
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         onChangeText={setCode}
         onSubmitEditing={() => void submit()}

@@ -6,7 +6,6 @@ import { useAccount } from '../../shell/account';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { MissingKeyCard } from './missing-key-card';
-import { RecoveryOffer } from './recovery-offer';
 import { SignInAgainNotice } from './sign-in-again-notice';
 import { NewlyUnreadableNotice } from './unreadable-notice';
 
@@ -17,7 +16,7 @@ export function JournalNotices(): ReactNode {
   return (
     <>
       <SignInAgainNotice />
-      {remaining > 0 ? <FetchingNotice remaining={remaining} /> : <RecoveryOffer />}
+      {remaining > 0 && <FetchingNotice remaining={remaining} />}
       <MissingKeyCard />
       <NewlyUnreadableNotice />
     </>

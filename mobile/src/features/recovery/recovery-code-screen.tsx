@@ -67,7 +67,7 @@ function CurrentCode({ code }: { code: string }): ReactNode {
         message="A new phone may ask for this code. Keep it in a password manager, or on paper somewhere private."
       />
       <CodeCard code={code} copyLabel="Copy code" />
-      <Notice message="We don't have this code, so we can't send it to you, and we will never ask for it. Without it, a new phone still gets your scores and your tree." />
+      <Notice message="We don't have this code, so we can't send it to you. Without it, a new phone still gets your scores and your tree." />
     </>
   );
 }

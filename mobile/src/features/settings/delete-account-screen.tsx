@@ -57,7 +57,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen title="Delete account" footer={footer}>
       <Intro
         title="This can't be undone"
-        message="Your worries, exercises, chat and scores are removed from our server and this phone. Your other phones are cleared when they next connect."
+        message="Everything is removed from our server and from all of your phones."
       />
       <List>
         <ListRow
