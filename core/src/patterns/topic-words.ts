@@ -2,6 +2,7 @@ import type { Worry } from '../worry/worry';
 import { isFiller } from './filler';
 
 const MIN_WORD_LENGTH = 3;
+const PLAIN_WORD = /^[a-z]+$/;
 const WORD = /\p{L}+(?:['’]\p{L}+)*/gu;
 /** An ending such as the one in "boss's" or "she'll", or the whole of a word such as "won't". */
 const CONTRACTION = /['’ʼ](?:s|d|m|ll|re|ve)$|^.*n['’ʼ]t$/;
@@ -49,6 +50,8 @@ export function topicWordsIn(worries: readonly Worry[]): TopicWord[] {
 }
 
 function wordsIn(chunk: string): string[] {
+  if (PLAIN_WORD.test(chunk)) return [chunk];
+
   const words = chunk.normalize().toLowerCase().match(WORD) ?? [];
 
   return words.map((word) => word.replace(CONTRACTION, ''));
