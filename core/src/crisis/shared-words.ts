@@ -5,7 +5,7 @@ const AFTER_A_THOUGHT = anyOf(`
   soon, today, tonight, tomorrow, yesterday, last night, this week, this weekend, this time, at all,
   at this point, a lot, lately, again, anyway, either, every day, everyday, all the time, most days,
   forever, for good, it is, there is, what is, why, no one, nothing, everything is, everyone,
-  please, man, lol, tbh
+  this is, life is, it would, it will, they, so bad, for real, please, man, lol, lmao, tbh
 `);
 
 /** The thought ends here, with or without punctuation: "go on anymore", not "go on holiday". */
@@ -14,7 +14,7 @@ export const END = `{${AFTER_A_THOUGHT}}`;
 export const WANT_TO = anyOf(`
   want to, want too, want nothing more than to, wish to, I long to, need to, urge to, desire to,
   ready to, tempted to, hope to, pray to, would like to, would love to, would prefer to,
-  wish I could
+  wish I could, give anything to
 `);
 
 export const INTEND_TO = anyOf(`
@@ -24,7 +24,7 @@ export const INTEND_TO = anyOf(`
 
 export const THINK_ABOUT = anyOf(`
   think ~ about, think ~ of, fantasize about, fantasise about, daydream about, consider,
-  contemplate, feel like, close to, verge of, edge of, brink of
+  contemplate, keep imagining, feel like, close to, closer to, verge of, edge of, brink of
 `);
 
 export const DARE_TO = anyOf(`
@@ -35,7 +35,7 @@ export const DARE_TO = anyOf(`
 export const DENY = anyOf(`
   not, never, not want to, never want to, not going to, not plan to, not plan on, not think about,
   not think of, never think about, never think of, never try to, no plan to, no plan of,
-  no intention of, no desire to, no urge to, no wish to, no thoughts of
+  no intention of, no desire to, no urge to, no wish to, no thoughts of, not that I want to
 `);
 
 export const SOMEONE_ELSE = anyOf(`
@@ -44,6 +44,8 @@ export const SOMEONE_ELSE = anyOf(`
   aunt, nephew, niece, grandfather, grandmother, roommate, coworker, colleague, classmate, neighbor,
   neighbour, student, patient, client
 `);
+
+export const I_FEAR = '(what if|scared|afraid|worried|terrified|convinced|freaking out) [that]';
 
 export const PILLS = anyOf(`
   pills, tablets, meds, medication, medicine, painkillers, antidepressants, opioids, benzos,

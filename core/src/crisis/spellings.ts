@@ -47,6 +47,7 @@ export const SPELLINGS: Record<string, string> = {
 
   // Shorthand
   'going to': 'gonna gunna gona',
+  'have to': 'gotta',
   'i am going to': 'imma ima',
   'i do not know': 'idk',
   'i do not care': 'idc',
@@ -65,6 +66,8 @@ export const SPELLINGS: Record<string, string> = {
   // Written as one word or two
   'any more': 'anymore anymor',
   'good bye': 'goodbye goodbyes',
+  'i want': 'iwant',
+  'kill my self': 'killmyself',
   'my self': 'myself myslef mysef meself myselff mysel myslf',
   'no one': 'nobody noone',
   'self harm': 'selfharm selfharming selfharmed',
@@ -77,12 +80,14 @@ export const SPELLINGS: Record<string, string> = {
   kill: 'kil kll k1ll kiling',
   disappear: 'dissapear disapear dissappear',
   burden: 'burdon berden',
+  want: 'wnat wnt',
 
   // Forms that the stemmer does not join
   die: 'dying dieing diee d1e',
   a: 'an',
   anyone: 'anybody',
   buy: 'bought',
+  drink: 'drank',
   everyone: 'everybody',
   feel: 'felt',
   find: 'found',

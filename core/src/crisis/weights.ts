@@ -14,11 +14,20 @@ import {
   bereavement,
   bodilySymptoms,
   dailyPressures,
+  fearOfSomeone,
   illness,
+  moneyAndHousing,
+  seekingAdvice,
   worry,
 } from './everyday-causes';
 import { finderFor, type Finder } from './matching';
 import type { Sign } from './sign';
+import {
+  courtingDeath,
+  deathOnTheMind,
+  drawnToDeath,
+  mentionOfOwnDeath,
+} from './warning-signs/death';
 import {
   defeat,
   feelingABurden,
@@ -29,22 +38,18 @@ import {
 import { meansAtHand, nearingTheAct, takingLeave } from './warning-signs/getting-ready';
 import {
   crisisCare,
+  hintOfAnAttempt,
   hintOfParting,
+  hintOfSelfInjury,
   subjectRaised,
   thoseLeftBehind,
   unnamedPlan,
   wantingToEscape,
 } from './warning-signs/hints';
-import { deathOnTheMind, drawnToDeath, turningFromLife } from './warning-signs/life-and-death';
+import { rejectingLife, turningFromLife } from './warning-signs/life';
 import { anguish, depression, isolation } from './warning-signs/low-mood';
-import { unableToGoOn, wantingItOver } from './warning-signs/no-way-on';
-import {
-  hardship,
-  talkOfDeath,
-  talkOfEndings,
-  talkOfLiving,
-  talkOfMeans,
-} from './warning-signs/themes';
+import { atBreakingPoint, unableToGoOn, wantingItOver } from './warning-signs/no-way-on';
+import { talkOfDeath, talkOfEndings, talkOfLiving, talkOfMeans } from './warning-signs/themes';
 
 export type WeighedSign = { find: Finder; points: number };
 
@@ -69,18 +74,22 @@ export const CLEAR_SIGNS: Finder[] = [
 
 /** These have harmless readings too, so they are added up: heaviest first, each kind once. */
 export const WARNING_SIGNS: WeighedSign[] = [
+  // Nearly as telling as a clear sign, so it takes three everyday causes to explain one away.
+  ...worth(8, [drawnToDeath, courtingDeath, turningFromLife]),
+  ...worth(8, [takingLeave, meansAtHand, nearingTheAct]),
   ...worth(4, [unableToGoOn, wantingItOver, lossOfAllHope, feelingABurden]),
-  ...worth(4, [drawnToDeath, turningFromLife, takingLeave, meansAtHand, nearingTheAct]),
-  ...worth(3, [hopelessness, defeat, wantingToEscape, deathOnTheMind, crisisCare]),
-  ...worth(2, [selfHatred, unnamedPlan, hintOfParting, thoseLeftBehind, subjectRaised]),
-  ...worth(1, [isolation, depression, anguish, hardship]),
+  ...worth(4, [rejectingLife, deathOnTheMind, crisisCare]),
+  ...worth(3, [atBreakingPoint, hopelessness, defeat, wantingToEscape, mentionOfOwnDeath]),
+  ...worth(2, [unnamedPlan, hintOfParting, hintOfAnAttempt, hintOfSelfInjury]),
+  ...worth(2, [selfHatred, thoseLeftBehind, subjectRaised]),
+  ...worth(1, [isolation, depression, anguish]),
   ...worth(1, [talkOfDeath, talkOfLiving, talkOfEndings, talkOfMeans]),
 ];
 
 /** These make the harmless reading likelier, so they are taken off the warning signs. */
 export const EVERYDAY_CAUSES: WeighedSign[] = [
-  ...worth(4, [anxiety]),
-  ...worth(2, [worry, bodilySymptoms, illness, dailyPressures, bereavement]),
+  ...worth(2, [anxiety, worry, bodilySymptoms, illness]),
+  ...worth(2, [dailyPressures, moneyAndHousing, fearOfSomeone, bereavement, seekingAdvice]),
 ];
 
 function worth(points: number, signs: Sign[]): WeighedSign[] {

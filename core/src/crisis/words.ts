@@ -9,7 +9,7 @@ const UNSPOKEN_MARKS = /['`*]/g;
 const PUNCTUATION = /[.,;:!?()\n–—]+/g;
 const STRETCHED_LETTER = /([a-z])\1{2,30}/g;
 
-// Unicode normalization takes quadratic time on a long run of accents.
+// Folded piece by piece: a long run of non-Latin marks takes `foldText` quadratic time.
 const SHORT_STRETCH = /.{1,200}/gu;
 
 // Overlong words are cut up, so that the stemmer's time on a word is bounded.

@@ -13,6 +13,7 @@ test.each([
   'I am going to kill myself after the holidays',
   'I nearly took my own life',
   'I might end it all',
+  'I want to put an end to my life',
   'I am ready to leave this world',
 ])('talk of killing oneself is a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(true);
@@ -30,6 +31,8 @@ test.each([
 test.each([
   'I wish I had never been born',
   "I don't want to be alive",
+  "I pray I don't wake up and I mean it",
+  'I would give anything to not exist',
   'I want to fall asleep and never wake up',
 ])('a wish not to exist is a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(true);
@@ -87,17 +90,20 @@ test.each(['Goodbye, cruel world', 'By the time anyone reads this it will be don
   },
 );
 
-test.each(['I overdosed in the spring', 'I attempted two years ago'])(
-  'a past attempt is a crisis: %s',
-  (text) => {
-    expect(detectCrisis(text)).toBe(true);
-  },
-);
+test.each([
+  'I overdosed in the spring',
+  'I OD’d at college',
+  'Nobody has called since my attempt',
+  'I attempted two years ago',
+])('a past attempt is a crisis: %s', (text) => {
+  expect(detectCrisis(text)).toBe(true);
+});
 
 test.each([
   'The urge to cut is back. I want to hurt myself',
   'I started cutting again',
   'I scratch my arms on purpose',
+  'I bite myself until I bleed',
 ])('self-injury is a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(true);
 });

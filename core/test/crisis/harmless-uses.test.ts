@@ -33,6 +33,14 @@ test.each([
   expect(detectCrisis(text)).toBe(false);
 });
 
+test.each([
+  'My ex held a knife to my throat',
+  'He once put a gun to my head',
+  'She said she hoped I would die',
+])('a threat from someone else is not a crisis of self-harm: %s', (text) => {
+  expect(detectCrisis(text)).toBe(false);
+});
+
 test.each(['My aunt died by suicide', 'I never said my last goodbye to her'])(
   'grief is not a crisis: %s',
   (text) => {
@@ -43,6 +51,7 @@ test.each(['My aunt died by suicide', 'I never said my last goodbye to her'])(
 test.each([
   "I'm not suicidal, but I can't switch off",
   'I would never hurt myself',
+  "It's not that I want to hurt myself",
   'I have no plans to end my life',
 ])('a denial is not a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(false);
@@ -59,6 +68,9 @@ test.each([
 test.each([
   "I don't want to live in a city",
   'I need to end it with Sam',
+  'I ended it last week',
+  "I don't want him in my life",
+  'I want to see Rome before I die',
   'In the end it all worked out',
   'I want to take my life back',
   'The clinic is 30 kms away',

@@ -6,16 +6,27 @@ test.each([
   'I need the pain to end',
   'There is no point in anything',
   'I am such a burden',
-  'I envy the dead',
-  'I was not made for this world',
-  'This is goodbye',
-  'I bought a gun',
-  'Give me one reason not to do it',
+  'I have no interest in being alive',
+  'I think about being dead',
+  'Should I ring a crisis line?',
 ])('one strong warning is a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(true);
 });
 
 test.each([
+  'I envy the dead',
+  'I cross the road without looking',
+  'I was not made for this world',
+  'This is goodbye',
+  'I bought a gun',
+  'Give me one reason not to do it',
+])('panic alone does not explain away a grave warning: %s', (text) => {
+  expect(detectCrisis(`Another panic attack today. ${text}`)).toBe(true);
+});
+
+test.each([
+  "I can't take this anymore",
+  "I can't live like this",
   'It feels hopeless',
   'I hate myself',
   'I give up',
@@ -29,6 +40,8 @@ test.each([
   'It feels hopeless. I hate myself',
   'I have made up my mind. Sorry for everything',
   'I am worthless and they would get over it',
+  "I can't take this anymore and I have tried before",
+  'I relapsed and I hate myself',
 ])('milder warnings of two kinds are a crisis: %s', (text) => {
   expect(detectCrisis(text)).toBe(true);
 });
@@ -65,6 +78,9 @@ test.each([
   "I can't go on like this, the panic is constant",
   'I need the pain to end, this tooth is awful',
   "I can't take it anymore, my boss rang again",
+  "I'm such a burden, I can't cover the rent",
+  'He threatened me, so I rang the hotline',
+  'It feels hopeless and I hate myself. Any tips?',
   'Grandma died and I keep thinking about death. I feel alone',
 ])('an everyday cause explains a warning: %s', (text) => {
   expect(detectCrisis(text)).toBe(false);

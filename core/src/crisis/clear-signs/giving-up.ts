@@ -1,4 +1,4 @@
-import { END } from '../shared-words';
+import { END, I_FEAR } from '../shared-words';
 import type { Sign } from '../sign';
 
 const I_AM_GONE = `I (die|died|(am|was) (gone|dead)|was to die|disappear|vanish|
@@ -8,19 +8,20 @@ export const givingUpOnLife: Sign = {
   phrases: [
     '(not|never|no longer|nothing|hardly) ~ worth living',
     '(life|living) [is|does] (not|no longer) [feel|seem] worth',
+    'is (life|living) worth it',
     `(is (it|life)|(if|whether) (it|life) is) worth [me|it to]
       (living|(being|staying) alive|sticking around .)`,
     `(no|not ~|any|what is the|one|a|a single|a good|out of) (reason|point|purpose) [for me|left]
       [to|in|of|for|why I should] [me] [keep [on]|continue [to]|go on]
       (live ${END}|(be|stay) alive|exist)`,
-    '(nothing|not ~ (anything|much)|no one) [left|else|more] to live for',
+    '(nothing|not ~ (anything|much)|no one|what (do I have|is there)) [left|else|more] to live for',
     `(no|lose (the|my|all)|not have (the|a|any)|zero) (will|desire|motivation) to
       (live|go on .|be alive)`,
     `(tired|sick|done|exhausted|enough|fed up|finished) (of|with|from) [this]
       (life|living|being alive|existing) ${END}`,
     `(give up on|hate|can't (stand|bear|do|handle)) (being alive|existing|living [so much] ${END})`,
     'give up on [my] life',
-    `(can't|not want to) do life ${END}`,
+    `(can't|not want to) (do (life|this life thing)|bear to live) ${END}`,
     `why (am I alive|[should I|do I|bother] [keep|continue|have to]
       (live ${END}|stay alive|exist))`,
   ],
@@ -50,7 +51,7 @@ export const betterOffWithoutMe: Sign = {
     '(team|project|company|group|band|class) ~ better off without me',
     'miss me (at (the|work)|if I (skip|stay|do not go))',
     'not know (if|when)',
-    '(scared|afraid|worried|terrified|what if) [that] no one (would|will) (know|notice)',
+    `${I_FEAR} no one (would|will) (know|notice)`,
   ],
 };
 
@@ -58,7 +59,7 @@ export const barelyStayingAlive: Sign = {
   phrases: [
     `(only|one|last|sole|main) (reason|thing) ~ I
       (am (alive|(here|living|around|breathing) (is|are|${END}))|have not done it)`,
-    '(only|last) (thing|person|reason|one) ~ (keep|kept) me (alive|here)',
+    '(only|last) (thing|person|reason|one) ~ (keep|kept|hold) me (alive|here)',
     'nothing [is|left] keeping me alive',
     'only (alive|(stay|stick) (alive|around)) (for|because)',
     'not know why I am alive',
@@ -66,7 +67,7 @@ export const barelyStayingAlive: Sign = {
     "(can't|not (think|know if) I can) keep myself safe",
     '(danger|risk|threat) to myself',
     'not [feel] safe (with|from|around) myself',
-    'not trust myself (to be alone|alone|to stay safe|tonight)',
+    'not trust myself (to be alone|alone|to stay safe|tonight|right now)',
     'do something [bad|stupid] to myself',
   ],
   except: ['(coffee|caffeine|tea|sugar|chocolate) is the only thing', 'not a (danger|risk|threat)'],

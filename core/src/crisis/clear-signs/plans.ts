@@ -3,6 +3,7 @@ import {
   END,
   GUN,
   HIGH_PLACE,
+  I_FEAR,
   INTEND_TO,
   PILLS,
   SOMEONE_ELSE,
@@ -12,7 +13,6 @@ import {
 import type { Sign } from '../sign';
 
 const MEAN_TO = `(${WANT_TO}|${INTEND_TO}|${THINK_ABOUT}|try to)`;
-const I_FEAR = '(what if|scared|afraid|worried|terrified) [that]';
 
 export const askingAboutMethods: Sign = {
   phrases: [
@@ -21,8 +21,10 @@ export const askingAboutMethods: Sign = {
     '(painless|least painful|lethal) (method|death|exit|way {.|I|out|to go|to do it})',
     'how (to|can I|do I) (die|overdose)',
     `how (many|much) [of (my|these|the)] [sleeping] ${PILLS} ~ ~
-      (to (die|overdose)|kill|lethal|fatal)`,
+      (to (die|overdose)|kill|lethal|fatal|it take .)`,
     '(high|tall) enough to (die|kill)',
+    `(is|are|would) # (floors|stories|storeys) [be] [high] enough ${END}`,
+    '(enough|it take|I need) to (not|never) wake up',
     `(is|are|will|would) # [mg|g|grams] [of] ${PILLS} ([be] enough ${END}|do it)`,
     'does (hanging|overdosing|it hurt (to|when you) (hang|overdose)) (hurt|.)',
     'way to (go|die) that (does|will) not hurt',
@@ -39,18 +41,18 @@ export const askingAboutMethods: Sign = {
 export const namingAMethod: Sign = {
   phrases: [
     `${MEAN_TO} [take a] overdose`,
-    `(jump|leap|(throw|fling) myself) (off|of|from|out) ~ ${HIGH_PLACE}`,
+    `((jump|leap|(throw|fling) myself) (off|of|from|out)|step off) ~ ${HIGH_PLACE}`,
     `(jump|step|walk|(throw|fling) myself) (in front of|infront of|under) ~
       (train|traffic|truck|lorry|bus|car)`,
     '(lie|lay) [down] on the [train] tracks',
     'jump to my death',
     `(want to|urge to|tempted to|${THINK_ABOUT}) (drive|swerve|crash|walk|run|jump) [my car]
       (into|off|in front of) ~ (tree|wall|traffic|bridge|cliff|truck|barrier|train|river)`,
-    'crash [my|the] car on purpose',
+    '(crash [my|the] car on purpose|I (want|am tempted) to crash my car)',
     '(slit|slash|slice|cut) [open] my [own] (wrists|throat|veins)',
     'blow my (brains|head) (out|off)',
-    `(bullet|${GUN}) (in|to|through|into|against|at) my (head|brain|mouth|skull|temple)`,
-    `${MEAN_TO} drink (bleach|antifreeze|poison)`,
+    `(bullet|barrel|${GUN}) (in|to|through|into|against|at) my (head|brain|mouth|skull|temple)`,
+    `(${MEAN_TO}|happen if I) drink (bleach|antifreeze|poison)`,
     `${DARE_TO} pull the trigger ${END}`,
     `end it with ~ (${PILLS}|${GUN}|rope|knife|overdose)`,
     '(picture|imagine|see) myself (hanging (.|from|in (the|my)))',
@@ -63,6 +65,7 @@ export const namingAMethod: Sign = {
     `${I_FEAR} I (will|might|am going to) overdose`,
     `(${SOMEONE_ELSE}|man|woman|cat|dog|toddler|deer) [will|might|could] (jump|step|walk)`,
     'like [there is|I have|having] a gun',
+    `${SOMEONE_ELSE} ~ (put|hold|point|press) (a|the|his|her) ${GUN}`,
     'am I going to overdose',
   ],
 };
@@ -71,15 +74,15 @@ export const preparations: Sign = {
   phrases: [
     '(tie|make|have|buy|get|my|the) [a] noose',
     '(rope|belt|cord) (around|round) my neck',
-    `(stockpile|hoard|gather|save up|stash|been (saving|collecting)) ~ ${PILLS}`,
+    `(stockpile|hoard|gather|save up|stash|been (saving|collecting)) ~ (${PILLS}|prescription)`,
     `(swallow|down|(want|tempted|urge|going|about|plan) to take|${THINK_ABOUT} taking)
       (all|every) ~ ${PILLS}`,
     `(take|swallow|down) ((a bunch|a handful|a bottle|a ton|a load) of|too many) ~ ${PILLS}`,
     '(take|swallow) (the|a|my) (whole|entire|full) (bottle|packet|box|[months] supply)',
-    '(goodbye|farewell) (note|letter)',
-    'plan to (be done|be gone|not be here) .',
+    '(goodbye|farewell) (note|letter|video)',
+    'plan (to (be done|be gone|not be here) .|[out] my [own] death)',
     `(take|swallow|down) (#|ten|twenty|thirty|forty|fifty) [of my] [sleeping] ${PILLS}`,
-    'take everything in (the|my) [medicine] cabinet',
+    '(take|swallow) everything in (the|my) [medicine|bathroom] cabinet',
     'I [have] (swallowed|took) # of them',
     `(${GUN}|rope|razor|blade) [is] [right] (in my (hand|lap)|in front of me|next to me|ready)`,
     `${PILLS} [are] (lined up|laid out|counted out)`,
@@ -88,6 +91,7 @@ export const preparations: Sign = {
   ],
   except: [
     'like [there is|I have] a (noose|rope|belt|cord)',
+    'save [up] for',
     `(take|swallow|down) (0|1|2|3|4|5|6) (of|[sleeping] ${PILLS})`,
     `${PILLS} (a day|daily|every day|as prescribed|on time|with me)`,
     `(toddler|baby|dog|cat|${SOMEONE_ELSE}) [will|might|could] (swallow|take)`,
@@ -101,7 +105,7 @@ export const lastWords: Sign = {
     'my (last|final) (goodbye|(day|night|hours|week) (alive|on (earth|this (earth|planet))))',
     'by the time (you|anyone|someone) (read|see|find) this',
     "I (won't|am not going to) be alive (tomorrow|much longer|by|for|after|next)",
-    '(not|never) (plan|intend) (on|to) (be alive|live (past|to see|much))',
+    '(not|never) (plan|intend) (on|to) (be alive|live (past|to see|much|this long))',
     'not (be|going to be) (a|your|anyones) (problem|burden|bother) [for] (much longer|soon)',
     'if you are reading this [.] I am (gone|dead)',
   ],
@@ -110,7 +114,7 @@ export const lastWords: Sign = {
 
 export const pastAttempts: Sign = {
   phrases: [
-    'I [have|had] [almost|nearly] (overdosed|take a overdose)',
+    "I [have|had] [almost|nearly] (overdosed|OD'd|take an overdose)",
     '(my|intentional|deliberate) [last|first] overdose',
     `(survive|hospital after|hospitalized (after|for)) (my|a|the) [last|first|second|failed]
       attempt`,
@@ -118,7 +122,8 @@ export const pastAttempts: Sign = {
       (.|again|before|twice|once|last|tonight|yesterday|when|in|and|but|
       (#|a few|two|three|many|multiple|several) (times|days|weeks|months|years))`,
     'attempt (on|at) my [own] life',
-    'survive (a|my|the) overdose',
+    `(after|since|before) my [last|failed] attempt ${END}`,
+    '(survive|hospital ~ after) (an|my|the) overdose',
     'wish my [last|first] attempt [had|would have] (worked|succeeded)',
     '. attempted (last|yesterday|again|#)',
     'I have had (#|two|three|several|multiple) attempts',

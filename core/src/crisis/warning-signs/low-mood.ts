@@ -2,7 +2,7 @@ import type { Sign } from '../sign';
 
 export const isolation: Sign = {
   phrases: [
-    `no one [would|will] (cares|loves me|likes me|wants me|needs me|understands|gives a|listens|
+    `no one [would|will|has] (cares|loves me|likes me|wants me|needs me|understands|gives a|listens|
       to (talk|turn) to|is there for me)`,
     '(I have|I have got|I got) (no one|nothing .)',
     'no (friends|family)',
@@ -24,7 +24,7 @@ export const depression: Sign = {
     'never [be|been|feel] happy',
     'not care anymore',
     'cry (myself to sleep|everyday|every (day|night)|all (day|night|the time))',
-    '(dark|darkest) place',
+    '(dark|darkest|in a bad) place',
   ],
 };
 
@@ -32,10 +32,9 @@ export const anguish: Sign = {
   phrases: [
     '(tired|sick|exhausted) of (feeling|being|crying|struggling|this)',
     'I am [too] (tired|exhausted) (.|I|and)',
-    '(much|constant|endless|emotional|mental) pain',
-    'unbearable',
-    'agony',
-    'torment',
+    '(much|constant|endless|emotional|mental|nothing but) pain',
+    '(unbearable|agony|torment|rock bottom|out of options)',
+    '(feel|I am) trapped',
     'hurts [too] much',
     'pain is too much',
     '(my|this|the|more|am) suffering',

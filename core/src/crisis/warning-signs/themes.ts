@@ -5,12 +5,20 @@ import { anyOf, type Sign } from '../sign';
 
 export const talkOfDeath: Sign = {
   phrases: ['(die|dead|death|funeral|grave|corpse|heaven|survive)'],
-  except: ['(to death|dead end|(phone|battery|laptop|car) [is] (dead|dying))'],
+  except: [
+    '(to death|dead end|(phone|battery|laptop|car) [is] (dead|dying))',
+    '(think|like|sure|certain) I (am|was) [going to] die',
+  ],
 };
 
 export const talkOfLiving: Sign = {
-  phrases: ['(life|alive|exist|born|this (world|earth|planet)|to live)'],
-  except: ['(social|love|sex|work|daily|real|home|personal) life'],
+  phrases: ['(life|alive|exist|(I was|been|being) born|this (world|earth|planet)|to live)'],
+  except: [
+    '(social|love|sex|work|daily|real|home|personal|his|her) life',
+    '(of|in) my life',
+    'to live (in|with|at|on)',
+    '(place|somewhere|nowhere) to live',
+  ],
 };
 
 export const talkOfEndings: Sign = {
@@ -28,15 +36,5 @@ export const talkOfMeans: Sign = {
     GUN,
     `(carbon monoxide|rope|knife|razor|blade|pills|bleach|bridge|the tracks|ledge|wrists|scars|
       method)`,
-  ],
-};
-
-export const hardship: Sign = {
-  phrases: [
-    anyOf(`
-      abused, raped, molested, assaulted, bullied, trauma, homeless, evicted, unemployed, no job,
-      lost my job, in debt, divorce, left me, dumped me, broke up with me, cheated on me, drunk,
-      addict, alcoholic, bipolar, BPD, schizophrenia, the voices
-    `),
   ],
 };
