@@ -18,7 +18,6 @@ export function CrisisCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <Text variant="heading">{CRISIS_TITLE}</Text>
-      <Text color="muted">Thank you for saying it. This needs more than an AI can give.</Text>
       <CallButtons help={REGIONAL_HELP[region]} />
       <Button kind="quiet" label="More ways to get help" onPress={() => router.navigate('/help')} />
     </Card>
