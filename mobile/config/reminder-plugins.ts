@@ -14,7 +14,7 @@ const ANDROID_SMALL: Widget = {
   minHeight: '110dp',
   targetCellWidth: 2,
   targetCellHeight: 2,
-  resizeMode: 'horizontal|vertical',
+  resizeMode: 'horizontal',
   // As often as Android allows. This is what turns a passed deadline ready.
   updatePeriodMillis: 30 * MINUTE,
 };

@@ -89,11 +89,13 @@ function Deadline({ row, colors }: { row: WidgetRow; colors: Colors }): JSX.Elem
         width: 'match_parent',
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'space-between',
+        flexGap: space.sm,
       }}
     >
       <Line text={row.when} color={row.isReady ? colors.ready : colors.text} strong={row.isReady} />
-      <Line text={row.category} color={colors.muted} fontSize={11} />
+      <FlexWidget style={{ width: 0, flex: 1, alignItems: 'flex-end' }}>
+        <Line text={row.category} color={colors.muted} fontSize={11} />
+      </FlexWidget>
     </FlexWidget>
   );
 }

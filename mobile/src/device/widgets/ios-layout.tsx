@@ -63,7 +63,11 @@ export function IosLayout(
   );
 
   const deadlines = (
-    <VStack alignment="trailing" spacing={6} modifiers={[frame({ width: 180 })]}>
+    <VStack
+      alignment="trailing"
+      spacing={6}
+      modifiers={[frame({ width: face.rows.length > 0 ? 180 : 120 })]}
+    >
       {face.rows.map((row) => (
         <HStack spacing={4}>
           {row.isReady ? line(row.when, strong, colors.ready) : line(row.when, plain, colors.text)}

@@ -7,18 +7,24 @@ import { KNOWN_PERMISSION } from './remembered';
 
 /** Makes the step that brings the phone's notifications into line with the plan. */
 export function createScheduleStep(services: Services, phone: Phone): () => Promise<void> {
-  const { notifications, clock } = services;
+  const { notifications, clock, lifecycle } = services;
   // After a force-stop Android still lists alarms that it has cleared, so a launch sets them anew.
   let isFirstRun = true;
+  // A run in the background plans from here. Planning from the present would prolong the digests,
+  // and cancel a reminder that Android is late in delivering.
+  let lastOpen = clock.now();
 
   return async () => {
     const permission = await notifications.permission();
     const existing = await notifications.scheduledIds();
     const worries = permission === 'granted' ? worriesToRemindOf(phone) : null;
-    const plan = planReminders(worries ?? [], clock.now(), clock.timeZone());
+
+    const now = clock.now();
+    if (lifecycle.presence() !== 'background') lastOpen = now;
+    const plan = planReminders(worries ?? [], lastOpen, clock.timeZone());
 
     const unwanted = existing.filter((id) => !plan.some((reminder) => reminder.id === id));
-    const missing = plan.filter(({ id }) => isFirstRun || !existing.includes(id));
+    const missing = plan.filter(({ id, at }) => at > now && (isFirstRun || !existing.includes(id)));
     // Cancelling comes first, to stay within the number that iOS keeps.
     for (const id of unwanted) await notifications.cancel(id);
     for (const reminder of missing) await notifications.schedule(reminder);

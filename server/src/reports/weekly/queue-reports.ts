@@ -33,6 +33,12 @@ async function queueInZone(
   const monday = now.toFormat('yyyy-MM-dd');
   const fresh = { monday, attempts: 0, dueAt: now.toJSDate() };
 
+  const alreadyQueued = database
+    .selectFrom('reportDeliveries')
+    .select('userId')
+    .where((row) => row.and({ channel, monday }));
+  const owed = database.selectFrom(RECIPIENTS[channel]).select('userId').except(alreadyQueued);
+
   const recipients = database
     .selectFrom('users')
     .select(({ val }) => [
@@ -43,7 +49,7 @@ async function queueInZone(
       val(fresh.dueAt).as('dueAt'),
     ])
     .where('timeZone', '=', timeZone)
-    .where('id', 'in', database.selectFrom(RECIPIENTS[channel]).select('userId'))
+    .where('id', 'in', owed)
     // Two processes lock in the same order, and pass over an account that is being deleted.
     .orderBy('id')
     .forKeyShare();
