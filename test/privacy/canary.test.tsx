@@ -51,16 +51,16 @@ test('a chat message is readable only in the request that asks for its reply', a
   expect(await canary.placesWithMarker(app)).toEqual(['POST /chat']);
 });
 
-test('a reported reply is the one thing that the server keeps readable', async () => {
+test('the marker is found where the server does keep words, in a reported reply', async () => {
   const app = await openApp({ services: canary.services });
   const body = { text: MARKED_WORDS };
 
   await app.account.api.request({ method: 'POST', path: '/chat/reports', body });
+  const places = await canary.placesWithMarker(app);
+  // The other tests search the same tables.
+  await app.phone.deleteAccount();
 
-  expect(await canary.placesWithMarker(app)).toEqual([
-    'POST /chat/reports',
-    'public.reply_reports',
-  ]);
+  expect(places).toEqual(['POST /chat/reports', 'public.reply_reports']);
 });
 
 test('a message that shows a crisis is readable only on the phone', async () => {

@@ -1,3 +1,5 @@
+import './load-sentry';
+
 import { startMonitoring } from '@predictions/mobile/src/device/monitoring';
 import * as Sentry from '@sentry/react-native';
 

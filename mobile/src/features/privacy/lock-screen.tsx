@@ -12,8 +12,13 @@ import { CrisisLines } from '../help/crisis-lines';
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const [showsHelp, setShowsHelp] = useState(false);
 
-  // An open keyboard would go on typing into the hidden field, and suggest its words.
-  useEffect(() => Keyboard.dismiss(), []);
+  // A keyboard would type into a hidden field and suggest its words. A link can focus one late.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+
+    return () => subscription.remove();
+  }, []);
 
   // Back would otherwise move through the hidden screens.
   useEffect(() => {
