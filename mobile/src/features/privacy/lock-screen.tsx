@@ -71,7 +71,7 @@ function Page({ actions, children }: { actions: ReactNode; children: ReactNode }
   const styles = useStyles();
 
   return (
-    <SafeAreaView aria-modal style={styles.page}>
+    <SafeAreaView style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       <Column gap="sm" style={styles.actions}>
         {actions}
