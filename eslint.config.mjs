@@ -21,7 +21,10 @@ const server = {
   message: 'Share it through core.',
 };
 const node = { regex: `^(node:|(${builtinModules.join('|')})$)`, message: 'A phone has no Node.' };
-const react = { regex: '^(react|@react-native|expo|@expo/)', message: 'Keep this free of React.' };
+const react = {
+  regex: '^(react|@react-native|expo(?!-server-sdk)|@expo/)',
+  message: 'Keep this free of React.',
+};
 const realDevice = {
   regex: '/device/',
   allowTypeImports: true,
