@@ -34,16 +34,21 @@ test('a saved worry is not asked for again', () => {
 test.each([
   ['a blank required answer', worryStep, '  ', 'Write a few words to go on.'],
   ['an unmade required choice', forkStep, undefined, 'Choose one to go on.'],
-  ['a blank optional answer', optionalStep, '', undefined],
-  ['an answer at the limit', optionalStep, '🌳'.repeat(MAX_ANSWER_LENGTH), undefined],
   [
     'an overlong answer',
     optionalStep,
     'a'.repeat(MAX_ANSWER_LENGTH + 1),
     'Keep it to 1000 characters or fewer.',
   ],
-])('what stops %s', (_, step, answer, problem) => {
+])('%s stops the step with its reason', (_, step, answer, problem) => {
   expect(stepProblem(step, answer)).toBe(problem);
+});
+
+test.each([
+  ['left blank', ''],
+  ['as long as the limit', '🌳'.repeat(MAX_ANSWER_LENGTH)],
+])('an optional answer may be %s', (_, answer) => {
+  expect(stepProblem(optionalStep, answer)).toBeUndefined();
 });
 
 test('a rating is summed up with its unit', () => {

@@ -55,17 +55,21 @@ test('of two focuses fixed at the same moment, every phone takes the same one', 
   expect(fixedFocus(records)).toBe(fixedFocus([...records].reverse()));
 });
 
-test.each([
-  ['the same request', {}, 'About {keyword}'],
-  ['another day', { day: 5 }, null],
-  ['another category', { category: 'health' }, null],
-  ['a focus with no keyword', { hasKeyword: false }, null],
-])('kept wording, looked up for %s', (_, change, lesson) => {
+describe('kept wording', () => {
+  const request = { day: 4, category: 'work', hasKeyword: true };
   const kept = aProgramRecord('worded', { day: 4, category: 'work', lesson: 'About {keyword}' });
 
-  expect(keptWording([kept], { day: 4, category: 'work', hasKeyword: true, ...change })).toBe(
-    lesson,
-  );
+  test('is used for the lesson that it was made for', () => {
+    expect(keptWording([kept], request)).toBe('About {keyword}');
+  });
+
+  test.each([
+    ['another day', { day: 5 }],
+    ['another category', { category: 'health' }],
+    ['a focus with no keyword', { hasKeyword: false }],
+  ])('is not used for %s', (_, change) => {
+    expect(keptWording([kept], { ...request, ...change })).toBeNull();
+  });
 });
 
 describe('the week in numbers', () => {
