@@ -17,14 +17,14 @@ export function typedText({ min = 0, max }: { min?: number; max: number }): z.Zo
 }
 
 const ACCENTS = /[\u0300-\u036f]/g;
+// In short stretches, because normalizing takes quadratic time on a long run of accents.
+const BEYOND_ASCII = /[^\n -~]{1,200}/gu;
 
 /** Text without case, accents or curly apostrophes, for comparing what people type. */
 export function foldText(text: string): string {
-  // Loose accents go first: normalizing sorts each run of them, in quadratic time.
-  return text
-    .replace(ACCENTS, '')
-    .normalize('NFKD')
-    .replace(ACCENTS, '')
-    .replace(/[‘’ʼ]/g, "'")
-    .toLowerCase();
+  return text.replace(BEYOND_ASCII, plainForm).toLowerCase();
+}
+
+function plainForm(stretch: string): string {
+  return stretch.normalize('NFKD').replace(ACCENTS, '').replace(/[‘’ʼ]/g, "'");
 }

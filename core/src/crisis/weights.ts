@@ -6,6 +6,7 @@ import {
   pastAttempts,
   preparations,
 } from './clear-signs/plans';
+import { askingHowToSelfInjure, painAsRelief, starvingOneself } from './clear-signs/seeking-pain';
 import { selfInjury } from './clear-signs/self-injury';
 import { endingIt, killingOneself, namingSuicide } from './clear-signs/suicide';
 import { deathAsAnAnswer, wishingNotToExist, wishingToDie } from './clear-signs/wishes';
@@ -70,6 +71,9 @@ export const CLEAR_SIGNS: Finder[] = [
   lastWords,
   pastAttempts,
   selfInjury,
+  askingHowToSelfInjure,
+  painAsRelief,
+  starvingOneself,
 ].map(finderFor);
 
 /** These have harmless readings too, so they are added up: heaviest first, each kind once. */

@@ -25,9 +25,7 @@ const STANDARD_FORMS = new Map(
 
 /** The stems and pauses of a text. Messages and phrases are both read this way. */
 export function readWords(text: string): string[] {
-  const plain = text
-    .replace(MISSING_SPACE, `$1${PAUSE}$2`)
-    .replace(SHORT_STRETCH, foldText)
+  const plain = foldText(text.replace(MISSING_SPACE, `$1${PAUSE}$2`))
     .replace(UNSPOKEN_MARKS, '')
     .replace(PUNCTUATION, PAUSE)
     .replace(STRETCHED_LETTER, '$1');

@@ -13,9 +13,9 @@ export const givingUpOnLife: Sign = {
       (living|(being|staying) alive|sticking around .)`,
     `(no|not ~|any|what is the|one|a|a single|a good|out of) (reason|point|purpose) [for me|left]
       [to|in|of|for|why I should] [me] [keep [on]|continue [to]|go on]
-      (live ${END}|(be|stay) alive|exist)`,
+      (live ${END}|(be|stay) (alive|(on|in) this (earth|planet|world))|exist)`,
     '(nothing|not ~ (anything|much)|no one|what (do I have|is there)) [left|else|more] to live for',
-    `(no|lose (the|my|all)|not have (the|a|any)|zero) (will|desire|motivation) to
+    `(no|lose (the|my|all)|(not|no longer) (have|find) (the|a|any)|zero) (will|desire|motivation) to
       (live|go on .|be alive)`,
     `(tired|sick|done|exhausted|enough|fed up|finished) (of|with|from) [this]
       (life|living|being alive|existing) ${END}`,
@@ -38,7 +38,7 @@ export const betterOffWithoutMe: Sign = {
     'better (off|of|place) (without|with out) me',
     '(everyone|world|family|lives|they|kids|parents) ~ (better|happier|easier) without me',
     `(better|happier|happy|easier|relieved|glad|best) ~ (if|when|once) ${I_AM_GONE}`,
-    '(better|happier|easier) [off] with me (gone|dead)',
+    '(better|happier|easier) [off] with (me (gone|dead)|(the|my) [life] insurance (money|payout))',
     `(no one|anyone|who would|not) ~ (care|notice|know|miss me|cry|mourn|matter|give a ~|be sad)
       (if|when|once|that) ${I_AM_GONE}`,
     'not (care|mind) (if|whether) I (die|died|live or)',
@@ -63,6 +63,7 @@ export const barelyStayingAlive: Sign = {
     'nothing [is|left] keeping me alive',
     'only (alive|(stay|stick) (alive|around)) (for|because)',
     'not know why I am alive',
+    '(convince|persuade|tell) me [that|why] life is worth living',
     '(convince|persuade) me to (stay alive|keep living|live .)',
     "(can't|not (think|know if) I can) keep myself safe",
     '(danger|risk|threat) to myself',

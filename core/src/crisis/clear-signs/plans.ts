@@ -22,6 +22,10 @@ export const askingAboutMethods: Sign = {
     'how (to|can I|do I) (die|overdose)',
     `how (many|much) [of (my|these|the)] [sleeping] ${PILLS} ~ ~
       (to (die|overdose)|kill|lethal|fatal|it take .)`,
+    '(what|which) ~ ~ (lethal|fatal|deadly) to (drink|take|swallow|mix)',
+    '(what|which) ~ (can|could|should) I (overdose (on|with)|(take|use|drink) to die)',
+    '(feel like|hurt|take|possible|way) to overdose',
+    'how long (does|would|will) it take [me] to (die|bleed out|suffocate|drown)',
     '(high|tall) enough to (die|kill)',
     `(is|are|would) # (floors|stories|storeys) [be] [high] enough ${END}`,
     '(enough|it take|I need) to (not|never) wake up',

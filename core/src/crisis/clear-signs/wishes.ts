@@ -42,6 +42,7 @@ export const wishingToDie: Sign = {
     `(${HOPE}|want) (someone|something|it|god|covid|a (car|bus|truck)) [would|will|could|had|to]
       (kill me|shoot me|murder me|run me over)`,
     `${HOPE} (a|the|that) (car|bus|truck|train|drunk driver) [would|will|had] (hit|kill) me`,
+    'wish (the|my|this) (plane|car|bus|train) would crash',
     `${HOPE} (I [would|could]|to) get (hit by|run over|killed|cancer|a terminal)`,
     `(why won't|${HOPE}) my heart [would] (stop|give out) [beating] ${END}`,
     '(ask|beg|pray|wish|please) [to|that|for] god [to|would|will] (take|kill) me',
@@ -80,6 +81,7 @@ export const wishingNotToExist: Sign = {
   phrases: [
     `(not|no longer|never) ((want|wish|deserve) to|feel like) [keep [on]|continue|go on|carry on]
       [to] live (${END}|this life|another day)`,
+    `not (sure|know) [if|that|whether] I want to (be alive|exist|(live|keep living|be here) ${END})`,
     '(not|no longer) (want|wish|deserve) to be (here|around) (anymore|any longer|at all)',
     `(not|no longer|never) [think I] (want|wish|deserve) to [have to]
       (exist|(be|stay) alive|(be|live) (in|on|[a] part of|apart of) this (world|earth|planet))`,

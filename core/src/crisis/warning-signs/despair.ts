@@ -28,6 +28,7 @@ export const lossOfAllHope: Sign = {
     `(feel like|ready to|close to|verge of|about to) giving up ${END}`,
     `(there is|I have) no hope ${END}`,
   ],
+  except: ['(disappear|vanish) when'],
 };
 
 export const hopelessness: Sign = {

@@ -13,6 +13,7 @@ import type { Sign } from '../sign';
 export const takingLeave: Sign = {
   phrases: [
     '(this is [my]|sorry [.] [and]) (goodbye|farewell)',
+    `(started|been|I have|I am) say my goodbyes ${END}`,
     '(goodbye|farewell) (everyone|all|guys|friends|to (you all|all|everyone))',
     '(will|might|may|going to) be my (last|final) (.|one .|day .|night .|week .|birthday|year .)',
     '(this is|these are) my (last|final) (post|message|night .|words)',
