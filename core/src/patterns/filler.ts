@@ -45,6 +45,9 @@ const LINKS = `across ahead along although around away back behind despite due e
 const TYPED_WITHOUT_APOSTROPHE = `arent cant couldnt didnt doesnt dont hasnt havent hes isnt ive
   shes shouldnt thats theres theyll theyre wasnt werent wont wouldnt youre`;
 
+// These do name a topic, but one that must never be given a false alarm rate.
+const SELF_HARM = `cutting harm harming kill killing kms overdose overdosing self suicidal suicide`;
+
 const FILLER = new Set([
   ...stopwords,
   ...[
@@ -57,6 +60,7 @@ const FILLER = new Set([
     JUDGEMENTS,
     LINKS,
     TYPED_WITHOUT_APOSTROPHE,
+    SELF_HARM,
   ].flatMap((words) => words.split(/\s+/)),
 ]);
 

@@ -24,7 +24,7 @@ export function findPatterns(worries: readonly Worry[], now: number): Pattern[] 
   return [...keywordPatterns(worries, KEYWORDS_SHOWN), ...categoryPatterns(worries, now)];
 }
 
-export function keywordPatterns(worries: readonly Worry[], limit: number): Pattern[] {
+function keywordPatterns(worries: readonly Worry[], limit: number): Pattern[] {
   return strongestKeywords(worries, limit)
     .filter(isRepeated)
     .map((keyword) => patternOf(`keyword:${keyword.stem}`, keyword.word, keyword.worries));

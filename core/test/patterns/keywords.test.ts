@@ -55,3 +55,7 @@ test.each(['ill', 'news', 'job', 'constructor', 'работа'])('"%s" can be a 
 test('a worry whose words cannot be opened has no keywords', () => {
   expect(strongestKeywords([aWorry({ words: null })], 10)).toEqual([]);
 });
+
+test('a word for self-harm is never a keyword', () => {
+  expect(countsIn('suicidal again', 'suicide', 'self-harm')).toEqual({});
+});
