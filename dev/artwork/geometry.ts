@@ -24,7 +24,7 @@ export function times([x, y]: Point, factor: number): Point {
   return [x * factor, y * factor];
 }
 
-export function between(a: Point, b: Point, fraction: number): Point {
+function between(a: Point, b: Point, fraction: number): Point {
   return add(a, times(subtract(b, a), fraction));
 }
 

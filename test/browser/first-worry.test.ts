@@ -34,8 +34,9 @@ test(
     await tap('+2 days');
     await tap('Close dev menu');
     await tap(/I will be late for the interview/);
-    const synced = page.waitForResponse((response) =>
-      response.request().postData()?.includes('"outcome":"not"'),
+    const synced = page.waitForResponse(
+      async (response) =>
+        response.url().endsWith('/sync') && (await response.text()).includes('"outcome":"not"'),
     );
     await tap("Didn't happen");
     await tap('Done');
