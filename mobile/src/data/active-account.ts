@@ -3,8 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from './account';
 import { isAccountDeleted } from './api/errors';
-import { hasCiphertext } from './journal/entry';
-import type { LocalValue, LocalValues } from './local-values';
+import type { ClearableValues, LocalValue } from './local-values';
 import { type OpenAccount, openAccount } from './open-account';
 import type { DataServices } from './services';
 import type { SignInAttempt } from './session/sign-in-attempt';
@@ -34,7 +33,7 @@ export interface ActiveAccount {
 export async function reopenActiveAccount(
   services: DataServices,
   files: Files,
-  local: LocalValues,
+  local: ClearableValues,
 ): Promise<ActiveAccount> {
   const state = createStore<PhoneState>(() => ({ account: null }));
   const onAccountDeleted = singleFlight(learnOfDeletion);
@@ -92,20 +91,19 @@ export async function reopenActiveAccount(
   async function wipe(deleted: OpenAccount | null): Promise<void> {
     deleted?.close();
     await deleted?.wipe();
-    if (deleted === active) deactivate();
+    if (deleted !== active) return;
+
+    local.clear();
+    deactivate();
   }
 
   /** Someone who signed in offline meant to start a new account, and keeps what they wrote since. */
   async function startAfresh(deleted: OpenAccount): Promise<OpenAccount> {
-    const since = deleted.session.unconfirmedSince() ?? Infinity;
-    const writtenSince = Array.from(deleted.entries.pending).filter(
-      (entry) => entry.updatedAt >= since && !hasCiphertext(entry),
-    );
+    deleted.close();
+    await deleted.wipeForNewAccount();
+    if (deleted === active) deactivate();
 
-    await wipe(deleted);
-    const fresh = await open(deleted.owner);
-    fresh.entries.write(writtenSince);
-    return fresh;
+    return open(deleted.owner);
   }
 
   async function learnOfDeletion(deleted: OpenAccount): Promise<void> {

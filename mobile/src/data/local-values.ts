@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import type { StorageFile } from '../device/storage';
 import { parseJson } from './parse-json';
 import type { ErrorReporter } from './services';
+import type { TwinFile } from './storage/twin-file';
 
 /** Describes one thing that is kept on this phone and never synced. */
 export interface LocalValue<T> {
@@ -21,7 +21,12 @@ export interface LocalValues {
   subscribe(listener: () => void): () => void;
 }
 
-export function createLocalValues(file: StorageFile, monitoring: ErrorReporter): LocalValues {
+export interface ClearableValues extends LocalValues {
+  /** Also destroys the removed values, whose text MMKV keeps until it compacts the file. */
+  clear(): void;
+}
+
+export function createLocalValues(file: TwinFile, monitoring: ErrorReporter): ClearableValues {
   const loaded = new Map<string, unknown>();
   const listeners = new Set<() => void>();
 
@@ -51,6 +56,11 @@ export function createLocalValues(file: StorageFile, monitoring: ErrorReporter):
     remove({ key }) {
       file.remove(key);
       loaded.delete(key);
+      listeners.forEach((listener) => listener());
+    },
+    clear() {
+      file.clear();
+      loaded.clear();
       listeners.forEach((listener) => listener());
     },
     subscribe(listener) {

@@ -4,8 +4,10 @@ import type { Account } from './account';
 import { createApi } from './api/api';
 import { isOrdinary } from './api/errors';
 import { createHttp } from './api/http';
-import { type EntryStore, openEntryStore } from './journal/entry-store';
+import type { Entry } from './journal/entry';
+import { openEntryStore } from './journal/entry-store';
 import { createJournal } from './journal/journal';
+import { eraseJournal, isAllOnServer, listWaiting, writtenSince } from './journal/leaving';
 import { createCurrentKey } from './keys/current-key';
 import { createEntryOpener } from './keys/entry-opener';
 import { openKeyring } from './keys/keyring';
@@ -25,7 +27,6 @@ export interface OpenAccount {
   owner: string;
   account: Account;
   session: Session;
-  entries: EntryStore;
   /** Starts syncing. */
   start(): void;
   /** Stops timers, listeners and requests. */
@@ -36,6 +37,8 @@ export interface OpenAccount {
   putAway(): Promise<void>;
   /** For a deleted account: removes everything. */
   wipe(): Promise<void>;
+  /** The same for someone who has signed in anew, sparing what they wrote since. */
+  wipeForNewAccount(): Promise<void>;
 }
 
 /** Reads one identity's files and secrets, with no network. */
@@ -59,7 +62,7 @@ export async function openAccount(
   const journal = createJournal(entries, clock);
 
   const http = createHttp(services);
-  const session = createSession(http, tokens, local);
+  const session = createSession({ http, tokens, local, listWaiting: () => listWaiting(entries) });
   const api = createApi({
     http,
     tokens,
@@ -79,11 +82,18 @@ export async function openAccount(
   });
   const keys = createKeys({ currentKey, keyring, entries, opener, sync });
 
+  // The values go last. They name the deleted account, so a wipe that is cut short is repeated.
+  async function wipeSparing(spared: Entry[]): Promise<void> {
+    eraseJournal(journalFile, spared);
+    await keyring.destroy();
+    await session.forget().catch(monitoring.report);
+    valuesFile.erase();
+  }
+
   const opened: OpenAccount = {
     owner,
     account: { journal, sync, keys, api, local, preferences, session },
     session,
-    entries,
     start: sync.start,
     close() {
       sync.stop();
@@ -105,19 +115,13 @@ export async function openAccount(
 
       await session.forget().catch(monitoring.report);
     },
-    // The values go last. They name the deleted account, so a wipe that is cut short is repeated.
-    async wipe() {
-      journalFile.erase();
-      await keyring.destroy();
-      await session.forget().catch(monitoring.report);
-      valuesFile.erase();
+    wipe: () => wipeSparing([]),
+    wipeForNewAccount() {
+      const waitingBefore = session.waitingBeforeSignIn();
+
+      return wipeSparing(waitingBefore ? writtenSince(waitingBefore, entries) : []);
     },
   };
 
   return opened;
-}
-
-function isAllOnServer({ pending, refused, unreadable, withCiphertext }: EntryStore): boolean {
-  // Beside a ciphertext there may be words from an import, which a pull would not bring back.
-  return [pending, refused, unreadable, withCiphertext].every((group) => group.size === 0);
 }

@@ -14,8 +14,10 @@ export type SignInResult = 'signedIn' | 'cancelled' | 'failed';
 /** The way into the data layer. */
 export interface Phone {
   state: StoreApi<PhoneState>;
-  /** Values that belong to the phone whoever is signed in, such as the onboarding draft. */
+  /** Values that need no account, such as the onboarding draft. Deleting an account clears them. */
   local: LocalValues;
+  /** Values that say nothing of any person, and so outlast the deletion of an account. */
+  installation: LocalValues;
   /**
    * When the server cannot be reached the person is still signed in, and its half is retried.
    * This is also how to sign in again once the session is gone.
@@ -33,6 +35,7 @@ export interface Phone {
 export async function openPhone(services: DataServices): Promise<Phone> {
   const files = await unlockFiles(services);
   const local = createLocalValues(files.open('phone'), services.monitoring);
+  const installation = createLocalValues(files.open('installation'), services.monitoring);
   const active = await reopenActiveAccount(services, files, local);
 
   async function signIn(
@@ -67,6 +70,7 @@ export async function openPhone(services: DataServices): Promise<Phone> {
   return {
     state: active.state,
     local,
+    installation,
     signIn: singleFlight(signIn),
     signOut: singleFlight(active.leave),
     deleteAccount: singleFlight(deleteAccount),

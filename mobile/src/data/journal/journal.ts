@@ -1,4 +1,5 @@
 import {
+  type JournalRecord,
   type RecordKind,
   SEALED_RECORD_SCHEMAS,
   type SealedKind,
@@ -12,7 +13,7 @@ import { type DeletedEntry, pendingAfter } from './entry';
 import { entryKey } from './entry-format';
 import type { EntryStore } from './entry-store';
 import { createJournalState, type JournalState } from './journal-state';
-import { type JournalRecord, mergeRecords, type MergeResult } from './merge';
+import { mergeRecords, type MergeResult } from './merge';
 import { createWorryActions, type WorryActions } from './worry-actions';
 
 /** The server refuses to delete program days and milestones. */

@@ -1,22 +1,9 @@
-import {
-  isResolved,
-  type RecordKind,
-  type SealedKind,
-  type SealedRecords,
-  type Worry,
-} from '@predictions/core';
+import { isResolved, type JournalRecord, type RecordKind, type Worry } from '@predictions/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { type Entry, isLiveWorry, pendingAfter, type WorryEntry } from './entry';
 import { entryKey } from './entry-format';
 import type { EntryStore } from './entry-store';
-
-type SealedJournalRecord = {
-  [Kind in SealedKind]: { kind: Kind; value: SealedRecords[Kind] };
-}[SealedKind];
-
-/** A whole record from outside the journal, already checked against its schema. */
-export type JournalRecord = { kind: 'worry'; value: Worry } | SealedJournalRecord;
 
 export type SkipReason = 'alreadyHere' | 'deletedEarlier' | 'differentPrediction' | 'noWords';
 
@@ -49,7 +36,7 @@ export function mergeRecords(entries: EntryStore, records: JournalRecord[]): Mer
 
 function mergeSealed(
   held: Entry | undefined,
-  { kind, value }: SealedJournalRecord,
+  { kind, value }: Exclude<JournalRecord, { kind: 'worry' }>,
 ): Entry | SkipReason {
   if (!held) {
     return { kind, id: value.id, deleted: false, record: value, ...pendingAfter(held, OLDEST) };

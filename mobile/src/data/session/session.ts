@@ -30,15 +30,23 @@ export interface Session {
   /** Leaves the server's half of sign-in to the next request. */
   postpone(attempt: SignInAttempt): Promise<void>;
   postponed(): SignInAttempt | null;
-  /** When the person signed in, if the server has yet to hear of it. */
-  unconfirmedSince(): number | undefined;
+  /** The changes that were already waiting at a sign-in which the server has yet to hear of. */
+  waitingBeforeSignIn(): string[] | undefined;
   /** Gets new tokens, by refreshing or by finishing a postponed sign-in. */
   renew(): Promise<SessionTokens>;
   /** Removes everything that could reach the server as this person. */
   forget(): Promise<void>;
 }
 
-export function createSession(http: Http, tokens: TokenStore, local: LocalValues): Session {
+interface SessionParts {
+  http: Http;
+  tokens: TokenStore;
+  local: LocalValues;
+  /** Names each change that has yet to be sent. */
+  listWaiting(): string[];
+}
+
+export function createSession({ http, tokens, local, listWaiting }: SessionParts): Session {
   const state = createStore<SessionState>(() => ({
     status: currentStatus(),
     accountId: local.get(LAST_ACCOUNT_ID) ?? null,
@@ -78,10 +86,10 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
   }
 
   async function postpone(attempt: SignInAttempt): Promise<void> {
-    const { since = attempt.startedAt, inviteCode } = local.get(UNCONFIRMED);
+    const { waitingBefore = listWaiting(), inviteCode } = local.get(UNCONFIRMED);
 
     await tokens.clear();
-    local.set(UNCONFIRMED, { since, inviteCode: attempt.request.inviteCode ?? inviteCode });
+    local.set(UNCONFIRMED, { waitingBefore, inviteCode: attempt.request.inviteCode ?? inviteCode });
     local.set(POSTPONED, attempt);
     state.setState({ status: 'connecting' });
   }
@@ -120,7 +128,7 @@ export function createSession(http: Http, tokens: TokenStore, local: LocalValues
     },
     postpone,
     postponed: () => local.get(POSTPONED),
-    unconfirmedSince: () => local.get(UNCONFIRMED).since,
+    waitingBeforeSignIn: () => local.get(UNCONFIRMED).waitingBefore,
     renew: singleFlight(renew),
     forget,
   };

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { type IdentityProvider, signInRequestSchema, timeSchema } from '@predictions/core';
+import { type IdentityProvider, signInRequestSchema } from '@predictions/core';
 import { z } from 'zod';
 
 import { fingerprintOf, sha256Hex } from '../fingerprint';
@@ -10,7 +10,6 @@ const NONCE_BYTES = 16;
 export const signInAttemptSchema = z.object({
   /** Names this platform identity's files and secrets. Every phone works out the same one. */
   owner: z.string(),
-  startedAt: timeSchema,
   request: signInRequestSchema,
 });
 /** The platform's half of a sign-in, ready for the server's half. */
@@ -18,7 +17,7 @@ export type SignInAttempt = z.infer<typeof signInAttemptSchema>;
 
 /** Null when the person closes the platform's sheet. */
 export async function signInWithPlatform(
-  { auth, clock, cryptography }: DataServices,
+  { auth, cryptography }: DataServices,
   provider: IdentityProvider,
   inviteCode: string | undefined,
 ): Promise<SignInAttempt | null> {
@@ -30,7 +29,6 @@ export async function signInWithPlatform(
   const { subject, identityToken, authorizationCode } = identity;
   return {
     owner: fingerprintOf(`${provider}:${subject}`),
-    startedAt: clock.now(),
     request: { provider, identityToken, nonce, authorizationCode, inviteCode },
   };
 }

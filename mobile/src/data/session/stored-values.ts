@@ -1,4 +1,3 @@
-import { timeSchema } from '@predictions/core';
 import { z } from 'zod';
 
 import type { LocalValue } from '../local-values';
@@ -18,8 +17,8 @@ export const POSTPONED: LocalValue<SignInAttempt | null> = {
 };
 
 /** What must outlive a postponed sign-in, should its identity token expire while it waits. */
-export const UNCONFIRMED: LocalValue<{ since?: number; inviteCode?: string }> = {
+export const UNCONFIRMED: LocalValue<{ waitingBefore?: string[]; inviteCode?: string }> = {
   key: 'session.unconfirmed',
-  schema: z.object({ since: timeSchema, inviteCode: z.string().optional() }),
+  schema: z.object({ waitingBefore: z.array(z.string()), inviteCode: z.string().optional() }),
   fallback: {},
 };

@@ -1,16 +1,15 @@
 import { base64 } from '@scure/base';
 
-import type { StorageFile } from '../../device/storage';
 import { fingerprintOf } from '../fingerprint';
 import type { DataServices } from '../services';
-import { joinTwins } from './twin-file';
+import { joinTwins, type TwinFile } from './twin-file';
 
 const DEVICE_KEY = 'device-key';
 // MMKV takes its key as text of at most 32 characters, which is 24 bytes in base64.
 const DEVICE_KEY_BYTES = 24;
 
 export interface Files {
-  open(name: string): StorageFile;
+  open(name: string): TwinFile;
 }
 
 /** Rejects, having written nothing, when the device key cannot be read. */
