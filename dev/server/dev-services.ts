@@ -8,7 +8,6 @@ import type { Logger } from 'pino';
 import { createRecordingAppleTokens, type RecordingAppleTokens } from './stand-ins/apple-tokens';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
 import { scriptedModel } from './stand-ins/companion-model';
-import { createMemoryDeletionList, type MemoryDeletionList } from './stand-ins/deletion-list';
 import { trustingIdentityVerifier } from './stand-ins/identity-verifier';
 import { createRecordingMailer, type RecordingMailer } from './stand-ins/mailer';
 import { EXAMPLE_APP } from './stand-ins/published-app';
@@ -30,14 +29,13 @@ export const DEV_LIMITS: Limits = {
 export interface DevServices extends Services {
   clock: MovableClock;
   appleTokens: RecordingAppleTokens;
-  deletionList: MemoryDeletionList;
   mailer: RecordingMailer;
   pushSender: RecordingPushSender;
   receiptVerifiers: StandInReceiptVerifiers;
 }
 
 /** The real database, and a stand-in for everything that would need an account or a key. */
-export async function createDevServices(databaseUrl: string, log: Logger): Promise<DevServices> {
+export function createDevServices(databaseUrl: string, log: Logger): DevServices {
   const pool = openPool(databaseUrl, log);
   const clock = createMovableClock();
 
@@ -51,7 +49,8 @@ export async function createDevServices(databaseUrl: string, log: Logger): Promi
     trustedProxies: [],
     identityVerifier: trustingIdentityVerifier,
     appleTokens: createRecordingAppleTokens(),
-    deletionList: createMemoryDeletionList(),
+    // A development database is never restored from a backup.
+    deletionList: { add: () => Promise.resolve() },
     companionModel: scriptedModel,
     publishedApp: EXAMPLE_APP,
     publicUrl: 'https://predictions.example.com',

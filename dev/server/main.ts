@@ -3,9 +3,9 @@ import { createHostedModel } from '@predictions/server/src/companion/hosted-mode
 import { migrate } from '@predictions/server/src/database/migrate';
 import { readEnvironmentOrExit } from '@predictions/server/src/environment/read-environment';
 import { portVariable } from '@predictions/server/src/environment/variables';
+import { startJob } from '@predictions/server/src/job/start-job';
 import { createSmtpMailer } from '@predictions/server/src/reports/email/smtp-mailer';
 import { mailEnvironmentSchema } from '@predictions/server/src/reports/environment';
-import { startReportsJob } from '@predictions/server/src/reports/job';
 import closeWithGrace from 'close-with-grace';
 import { pino } from 'pino';
 import { z } from 'zod';
@@ -33,7 +33,7 @@ try {
 
 // Unlike the production log, this one shows only trouble, and shows errors whole.
 const log = pino({ level: 'warn', base: null, timestamp: false }, process.stderr);
-const services = await createDevServices(databaseUrl, log);
+const services = createDevServices(databaseUrl, log);
 if (process.env.COMPANION_MODEL_URL) {
   services.companionModel = createHostedModel(readEnvironmentOrExit(companionEnvironmentSchema));
 }
@@ -46,12 +46,12 @@ services.mailer = createRecordingMailer(
 await migrate(services.database);
 const app = await buildDevServer(services);
 services.publicUrl = await app.listen({ host: environment.HOST, port: environment.PORT });
-const reportsJob = await startReportsJob(services);
+const job = await startJob(services);
 
 closeWithGrace({ logger: false }, async ({ err }) => {
   if (err) console.error(err);
 
-  await Promise.all([app.close(), reportsJob.stop()]);
+  await Promise.all([app.close(), job.stop()]);
   await services.pool.end();
 });
 

@@ -5,8 +5,8 @@ import { buildServer } from './build-server';
 import { migrate } from './database/migrate';
 import { environmentSchema } from './environment/environment';
 import { readEnvironmentOrExit } from './environment/read-environment';
+import { startJob } from './job/start-job';
 import { createRealServices } from './real-services';
-import { startReportsJob } from './reports/job';
 
 // Long enough for the slowest request, a companion reply, to finish.
 const SHUTDOWN_GRACE = 25 * SECOND;
@@ -17,16 +17,27 @@ const { database, pool, log, monitor } = services;
 
 await migrate(database);
 const app = await buildServer(services);
-const reportsJob = await startReportsJob(services);
+const job = await startJob(services);
 
-closeWithGrace({ delay: SHUTDOWN_GRACE, logger: false }, async ({ err, signal }) => {
+// pg-boss does not await the query that ends a job, so a database restart would stop the server.
+process.on('unhandledRejection', (err) => {
+  log.error({ err }, 'A failure went unhandled');
+  monitor.reportError(err);
+});
+
+const shutdown: closeWithGrace.Options = {
+  delay: SHUTDOWN_GRACE,
+  logger: false,
+  skip: ['unhandledRejection'],
+};
+closeWithGrace(shutdown, async ({ err, signal }) => {
   if (err) {
     log.fatal({ err }, 'Crashed');
     monitor.reportError(err);
   }
 
   log.info({ signal }, 'Stopping');
-  await Promise.all([app.close(), reportsJob.stop()]);
+  await Promise.all([app.close(), job.stop()]);
   await pool.end();
   await monitor.close();
 });

@@ -1,6 +1,7 @@
 import { createAppleTokens } from './accounts/apple-tokens';
 import { openDeletionList } from './accounts/deletion-list';
-import { APPLE, createIdentityVerifier, GOOGLE } from './accounts/identity-verifier';
+import { createIdentityVerifier } from './accounts/identity-verifier';
+import { APPLE, GOOGLE } from './accounts/signed-tokens';
 import { createReceiptVerifiers } from './billing/real-verifiers';
 import { systemClock } from './clock';
 import { createHostedModel } from './companion/hosted-model';
@@ -39,7 +40,7 @@ export async function createRealServices(environment: Environment): Promise<Serv
       keyId: environment.APPLE_SIGN_IN_KEY_ID,
       privateKey: environment.APPLE_SIGN_IN_PRIVATE_KEY,
     }),
-    deletionList: await openDeletionList(environment.DELETED_ACCOUNTS_FILE),
+    deletionList: await openDeletionList(environment.DELETIONS_FILE),
     companionModel: createHostedModel(environment),
     publishedApp: publishedAppFrom(environment),
     publicUrl: environment.PUBLIC_URL,

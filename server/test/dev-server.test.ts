@@ -9,7 +9,7 @@ import { aWorryRow } from './support/rows';
 import { scratchFolder } from './support/scratch';
 import { signInTo } from './support/test-user';
 
-const services = await createDevServices(inject('databaseUrl'), pino({ enabled: false }));
+const services = createDevServices(inject('databaseUrl'), pino({ enabled: false }));
 const app = await buildDevServer(services);
 afterAll(() => app.close().then(() => services.pool.end()));
 

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
+import PgBoss from 'pg-boss';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { createEmptyDatabase } from '../../test/support/throwaway-database';
@@ -77,12 +78,32 @@ test('a request that is under way is answered before the server stops', async ()
   expect([response.statusCode, await exitCode]).toEqual([200, 0]);
 });
 
+test('the server outlives losing its database connection as a job ends', async () => {
+  const databaseUrl = await scratchDatabase();
+  const { pool } = (await serverForThisTest({ databaseUrl })).services;
+  await pool.query(PgBoss.getConstructionPlans());
+  await pool.query(`
+    create sequence hang_ups;
+    create function hang_up() returns trigger language plpgsql
+      as $$ begin perform nextval('hang_ups'), pg_terminate_backend(pg_backend_pid()); end $$;
+    create trigger hang_up before update on pgboss.job
+      for each row when (new.state = 'completed') execute function hang_up();
+  `);
+  const hasHungUp = async () => (await pool.query('table hang_ups')).rows[0].is_called;
+
+  const server = await aProcess(databaseUrl);
+  await expect.poll(hasHungUp, { timeout: 20_000 }).toBe(true);
+
+  expect((await fetch(`${server.address}/ready`)).status).toBe(200);
+  expect(await server.stop()).toBe(0);
+});
+
 test('the restore command deletes the accounts on the list', async () => {
   const databaseUrl = await scratchDatabase();
   const server = await serverForThisTest({ databaseUrl });
   const user = await server.signIn();
   const list = join(await scratchFolder(), 'deleted.txt');
-  await writeFile(list, `${user.accountId}\n`);
+  await writeFile(list, `account ${user.accountId}\n`);
 
   await runScript(['dist/after-restore.js', list], { DATABASE_URL: databaseUrl });
 

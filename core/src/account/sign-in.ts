@@ -5,7 +5,10 @@ export type IdentityProvider = z.infer<typeof identityProviderSchema>;
 
 export const signInRequestSchema = z.object({
   provider: identityProviderSchema,
-  identityToken: z.string().min(1).max(8192),
+  identityToken: z
+    .string()
+    .max(8192)
+    .regex(/^[ -~]+$/, 'Must be printable ASCII.'),
   /** The token's nonce claim must be the SHA-256 of this value, in hexadecimal. */
   nonce: z.string().min(16).max(128),
   /** Apple only. The server exchanges it for the token that it revokes on account deletion. */

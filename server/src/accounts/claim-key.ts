@@ -1,7 +1,7 @@
 import type { ClaimKeyRequest } from '@predictions/core';
 
 import type { Database } from '../database/database';
-import { lockUser } from './lock-user';
+import { withUserLocked } from './lock-user';
 
 /** Compare-and-set. Returns the account's key id afterwards, whoever won. */
 export function claimKey(
@@ -9,8 +9,7 @@ export function claimKey(
   userId: string,
   { keyId, replaces }: ClaimKeyRequest,
 ): Promise<string | null> {
-  return database.transaction().execute(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+  return withUserLocked(database, userId, async (transaction, user) => {
     if (user.keyId !== replaces) return user.keyId;
 
     await transaction.updateTable('users').set({ keyId }).where('id', '=', userId).execute();

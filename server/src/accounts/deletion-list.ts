@@ -2,25 +2,35 @@ import { appendFile, readFile } from 'node:fs/promises';
 
 import { z } from 'zod';
 
-/** The ids of deleted accounts, kept outside the database so that a restore cannot undo them. */
+const deletionSchema = z.object({
+  kind: z.enum(['account', 'weeklyEmail']),
+  /** A weekly email goes by its unsubscribe token. */
+  id: z.uuid(),
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
+/** What people have deleted, kept outside the database so that a restore cannot bring it back. */
 export interface DeletionList {
-  add(accountId: string): Promise<void>;
+  /** Call it before the commit, so that no deletion is confirmed which a restore could undo. */
+  add(deletion: Deletion): Promise<void>;
 }
 
-/** One id a line. Fails now, and not at someone's deletion, if the file cannot be written. */
+/** One deletion a line. Fails now, and not at someone's deletion, if the file cannot be written. */
 export async function openDeletionList(path: string): Promise<DeletionList> {
   await appendFile(path, '');
 
-  return { add: (accountId) => appendFile(path, `${accountId}\n`, { flush: true }) };
+  return { add: ({ kind, id }) => appendFile(path, `${kind} ${id}\n`, { flush: true }) };
 }
 
-export async function readDeletionList(path: string): Promise<string[]> {
+export async function readDeletionList(path: string): Promise<Deletion[]> {
   const text = await readFile(path, 'utf8');
-  const lines = text.split('\n').map((line) => line.trim());
 
-  const idSchema = z.uuid();
-  const badLine = lines.findIndex((line) => line !== '' && !idSchema.safeParse(line).success);
-  if (badLine !== -1) throw new Error(`Line ${badLine + 1} of ${path} is not an account id.`);
+  return text.split('\n').flatMap((line, index) => {
+    const [kind, id] = line.trim().split(' ');
+    if (!kind) return [];
 
-  return lines.filter((line) => line !== '');
+    const deletion = deletionSchema.safeParse({ kind, id }).data;
+    if (!deletion) throw new Error(`Line ${index + 1} of ${path} is not a deletion.`);
+    return deletion;
+  });
 }

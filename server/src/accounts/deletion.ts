@@ -1,23 +1,21 @@
 import type { Database } from '../database/database';
 import { RefusalError } from '../http/refusal';
 import type { Services } from '../services';
+import { queueRevocation, tryRevoking } from './apple-revocations';
 
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const { database, deletionList, appleTokens, log } = services;
+  const { database, deletionList, clock } = services;
 
-  const erased = await database.transaction().execute(async (transaction) => {
-    const user = await eraseAccount(transaction, userId);
-    // Before the commit, so that no deletion is confirmed which a restore could undo.
-    await deletionList.add(userId);
-    return user;
+  const appleToken = await database.transaction().execute(async (transaction) => {
+    const erased = await eraseAccount(transaction, userId);
+    const token = erased?.appleRefreshToken;
+    if (token) await queueRevocation(transaction, token, clock.now());
+
+    await deletionList.add({ kind: 'account', id: userId });
+    return token;
   });
 
-  if (!erased?.appleRefreshToken) return;
-  try {
-    await appleTokens.revoke(erased.appleRefreshToken);
-  } catch (err) {
-    log.warn({ err }, "Apple did not revoke a deleted account's token");
-  }
+  if (appleToken) await tryRevoking(services, appleToken);
 }
 
 /** Leaves only the account's id. Every table that names a user follows `users` by foreign key. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { listVariable, privateKeyVariable } from '../environment/variables';
 
 export const accountVariables = {
-  DELETED_ACCOUNTS_FILE: z.string(),
+  DELETIONS_FILE: z.string(),
   APPLE_BUNDLE_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_SIGN_IN_KEY_ID: z.string(),

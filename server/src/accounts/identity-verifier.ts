@@ -1,9 +1,7 @@
-import { createHash } from 'node:crypto';
+import type { IdentityProvider, SignInRequest } from '@predictions/core';
 
-import { type IdentityProvider, SECOND, type SignInRequest } from '@predictions/core';
-import { createRemoteJWKSet, errors, type JWTPayload, jwtVerify, type JWTVerifyGetKey } from 'jose';
-
-import { RefusalError } from '../http/refusal';
+import { createTokenReader, type Platform } from './signed-tokens';
+import { hashOf } from './tokens';
 
 type IdentityProof = Pick<SignInRequest, 'provider' | 'identityToken' | 'nonce'>;
 
@@ -12,75 +10,17 @@ export interface IdentityVerifier {
   subjectOf(proof: IdentityProof): Promise<string | null>;
 }
 
-export interface Platform {
-  keysUrl: string;
-  issuers: string[];
-  audiences: string[];
-}
-
-export const APPLE = {
-  keysUrl: 'https://appleid.apple.com/auth/keys',
-  issuers: ['https://appleid.apple.com'],
-};
-
-export const GOOGLE = {
-  keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
-  issuers: ['https://accounts.google.com', 'accounts.google.com'],
-};
-
-// An unknown key id refetches the keys at most this often. With jose's default of 30 seconds, a
-// key that was rotated just after a fetch would fail every sign-in for that long.
-const REFETCH_COOLDOWN = SECOND;
-const CLOCK_TOLERANCE_SECONDS = 30;
-
-export function createIdentityVerifier(
-  platforms: Record<IdentityProvider, Platform>,
-): IdentityVerifier {
-  const keys = { apple: cachedKeys(platforms.apple), google: cachedKeys(platforms.google) };
+export function createIdentityVerifier({
+  apple,
+  google,
+}: Record<IdentityProvider, Platform>): IdentityVerifier {
+  const readers = { apple: createTokenReader(apple), google: createTokenReader(google) };
 
   return {
     async subjectOf({ provider, identityToken, nonce }) {
-      const claims = await verifiedClaims(identityToken, keys[provider], platforms[provider]);
-      const nonceHash = createHash('sha256').update(nonce).digest('hex');
+      const claims = await readers[provider](identityToken);
 
-      return claims?.sub && claims.nonce === nonceHash ? claims.sub : null;
+      return claims?.sub && claims.nonce === hashOf(nonce) ? claims.sub : null;
     },
-  };
-}
-
-async function verifiedClaims(
-  token: string,
-  keys: JWTVerifyGetKey,
-  platform: Platform,
-): Promise<JWTPayload | null> {
-  try {
-    const { payload } = await jwtVerify(token, keys, {
-      algorithms: ['RS256'],
-      issuer: platform.issuers,
-      audience: platform.audiences,
-      requiredClaims: ['exp'],
-      clockTolerance: CLOCK_TOLERANCE_SECONDS,
-    });
-    return payload;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
-    throw error;
-  }
-}
-
-/** Tells an outage at the platform, which the phone retries, from a bad token, which it does not. */
-function cachedKeys({ keysUrl }: Platform): JWTVerifyGetKey {
-  const findKey = createRemoteJWKSet(new URL(keysUrl), { cooldownDuration: REFETCH_COOLDOWN });
-
-  return async (header, token) => {
-    try {
-      return await findKey(header, token);
-    } catch (cause) {
-      if (cause instanceof errors.JWKSNoMatchingKey) throw cause;
-      if (cause instanceof errors.JWKSMultipleMatchingKeys) throw cause;
-
-      const message = 'The sign-in service cannot be reached. Try again soon.';
-      throw new RefusalError(503, 'unavailable', message, { cause });
-    }
   };
 }

@@ -10,7 +10,7 @@ export const accountsMigration: Migration = {
         created_at timestamptz not null,
         apple_refresh_token text,
         preferences jsonb not null default '{}',
-        time_zone text not null default 'UTC',
+        time_zone text not null default 'utc',
         key_id text,
         epoch uuid not null default gen_random_uuid(),
         last_version integer not null default 0,
@@ -32,6 +32,12 @@ export const accountsMigration: Migration = {
 
       create table deleted_accounts (
         id uuid primary key
+      );
+
+      create table apple_revocations (
+        id uuid primary key default gen_random_uuid(),
+        token text not null,
+        give_up_at timestamptz not null
       );
     `.execute(database);
   },

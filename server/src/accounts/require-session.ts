@@ -1,23 +1,20 @@
 import type { FastifyRequest } from 'fastify';
 
 import type { App } from '../http/app';
-import { limitRate } from '../http/limit-rate';
+import { limitRate, type RateLimiter } from '../http/limit-rate';
 import { unauthorized } from '../http/refusal';
 import type { Services } from '../services';
 import { findSession, type Session } from './sessions';
+import { bearerToken } from './tokens';
 
 /** Makes every route in this scope refuse a caller who has no live session. */
 export function requireSession(scope: App, { pool, limits }: Services): void {
   scope.decorateRequest('session', null);
 
-  const limitAccount = limitRate(scope, {
-    perMinute: limits.requestsPerMinutePerAccount,
-    keyGenerator: (request) => sessionOf(request).userId,
-  });
+  const limitAccount = limitAccountRate(scope, limits.requestsPerMinutePerAccount);
 
   scope.addHook('onRequest', async (request, reply) => {
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token ? await findSession(pool, token) : null;
+    const session = await findSession(pool, bearerToken(request.headers.authorization));
     if (!session) throw unauthorized();
 
     request.setDecorator('session', session);
@@ -32,4 +29,8 @@ export function requireSession(scope: App, { pool, limits }: Services): void {
 /** Who is calling. Throws on a route that `requireSession` does not guard. */
 export function sessionOf(request: Pick<FastifyRequest, 'getDecorator'>): Session {
   return request.getDecorator<Session>('session');
+}
+
+export function limitAccountRate(app: App, perMinute: number): RateLimiter {
+  return limitRate(app, { perMinute, keyGenerator: (request) => sessionOf(request).userId });
 }

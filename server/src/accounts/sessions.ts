@@ -42,7 +42,6 @@ export function refreshSession(
   { lastAccountId: userId, refreshToken }: RefreshRequest,
 ): Promise<SessionTokens> {
   const hash = hashOf(refreshToken);
-  const tokens = newTokens(userId, limits);
 
   return database.transaction().execute(async (transaction) => {
     const session = await transaction
@@ -56,6 +55,8 @@ export function refreshSession(
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(unauthorized);
 
+    // The stored id, since the caller's may differ in case and rate limits count by its text.
+    const tokens = newTokens(session.userId, limits);
     const unused = session.refreshHash === hash ? session.successorHashes : [];
     await transaction
       .updateTable('sessions')

@@ -10,7 +10,7 @@ export interface UsersTable {
   appleRefreshToken: string | null;
   /** Only those that a phone has set. The rest have their default. */
   preferences: Generated<Partial<Preferences>>;
-  /** An IANA name. */
+  /** An IANA name, in lower case. */
   timeZone: Generated<string>;
   keyId: string | null;
   /** Changes when the database is restored, which makes every phone start its sync over. */
@@ -34,8 +34,16 @@ interface SessionsTable {
   expiresAt: Date;
 }
 
+/** The tokens of deleted accounts that Apple has yet to revoke. */
+interface AppleRevocationsTable {
+  id: Generated<string>;
+  token: string;
+  giveUpAt: Date;
+}
+
 export interface AccountTables {
   users: UsersTable;
   sessions: SessionsTable;
   deletedAccounts: { id: string };
+  appleRevocations: AppleRevocationsTable;
 }

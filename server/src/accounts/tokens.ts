@@ -28,3 +28,8 @@ export function claimedUserId(sessionToken: string): string | null {
 export function hashOf(token: string): string {
   return hash('sha256', token);
 }
+
+/** The token in an Authorization header. Empty when there is none. */
+export function bearerToken(authorization = ''): string {
+  return /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '';
+}

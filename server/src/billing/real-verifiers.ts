@@ -1,7 +1,7 @@
 import { auth } from '@googleapis/androidpublisher';
 import type { StoreId } from '@predictions/core';
 
-import { GOOGLE } from '../accounts/identity-verifier';
+import { GOOGLE } from '../accounts/signed-tokens';
 import type { Environment } from '../environment/environment';
 import { createAppleVerifier } from './apple/apple-verifier';
 import { createGoogleVerifier } from './google/google-verifier';

@@ -1,6 +1,6 @@
 import type { PurchaseRequest } from '@predictions/core';
 
-import { lockUser } from '../accounts/lock-user';
+import { withUserLocked } from '../accounts/lock-user';
 import { RefusalError } from '../http/refusal';
 import type { Services } from '../services';
 import { assignPurchase } from './entitlement-rows';
@@ -19,9 +19,8 @@ export async function recordPurchase(
     throw new RefusalError(422, 'invalid_receipt', 'receipt: Is not a subscription to this app.');
   }
 
-  await database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
-    await assignPurchase(transaction, userId, purchase, askedAt);
-  });
+  await withUserLocked(database, userId, (transaction) =>
+    assignPurchase(transaction, userId, purchase, askedAt),
+  );
   await verifier.acknowledge?.(purchase);
 }

@@ -1,9 +1,8 @@
 import { entitlementSchema, purchaseRequestSchema, storeIdSchema } from '@predictions/core';
 import { z } from 'zod';
 
-import { sessionOf } from '../accounts/require-session';
+import { limitAccountRate, sessionOf } from '../accounts/require-session';
 import type { App } from '../http/app';
-import { limitRate } from '../http/limit-rate';
 import type { Services } from '../services';
 import { applyNotification } from './apply-notification';
 import { currentEntitlement } from './current-entitlement';
@@ -24,10 +23,7 @@ export function billingRoutes(app: App, services: Services): void {
       body: purchaseRequestSchema,
       response: { 200: entitlementSchema },
     },
-    onRequest: limitRate(app, {
-      perMinute: RECEIPTS_PER_MINUTE,
-      keyGenerator: (request) => sessionOf(request).userId,
-    }),
+    onRequest: limitAccountRate(app, RECEIPTS_PER_MINUTE),
     async handler(request) {
       const { userId } = sessionOf(request);
 

@@ -13,19 +13,19 @@ const environment = readEnvironmentOrExit(z.object({ DATABASE_URL: databaseUrlVa
 
 const paths = process.argv.slice(2);
 if (paths.length === 0) {
-  console.error("Name every server's DELETED_ACCOUNTS_FILE, as in: after-restore FILE [FILE...]");
+  console.error("Name every server's DELETIONS_FILE, as in: after-restore FILE [FILE...]");
   process.exit(1);
 }
 
 const lists = await Promise.all(paths.map(readDeletionList));
-const deletedAccountIds = [...new Set(lists.flat())];
+const deletions = lists.flat();
 
 const database = databaseOn(openPool(environment.DATABASE_URL, createLog()));
 try {
   await migrate(database);
-  await afterRestore(database, deletedAccountIds);
+  await afterRestore(database, deletions);
 } finally {
   await database.destroy();
 }
 
-console.log(`Every account has a new epoch. Deleted accounts listed: ${deletedAccountIds.length}.`);
+console.log(`Every account has a new epoch. Deletions listed: ${deletions.length}.`);

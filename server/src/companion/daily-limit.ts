@@ -1,7 +1,7 @@
 import { MAX_MESSAGES_PER_DAY } from '@predictions/core';
 import { DateTime } from 'luxon';
 
-import { lockUser } from '../accounts/lock-user';
+import { withUserLocked } from '../accounts/lock-user';
 import { RefusalError } from '../http/refusal';
 import type { Services } from '../services';
 import type { UsageKind } from './tables';
@@ -41,8 +41,7 @@ export async function withinDailyLimit<Result>(
 }
 
 function countUse({ database, clock }: Services, use: Use): Promise<{ day: string; used: number }> {
-  return database.transaction().execute(async (transaction) => {
-    const { timeZone } = await lockUser(transaction, use.userId);
+  return withUserLocked(database, use.userId, async (transaction, { timeZone }) => {
     const today = DateTime.fromMillis(clock.now(), { zone: timeZone }).toFormat('yyyy-MM-dd');
 
     // The day never moves back, or switching time zones would start the count over each time.

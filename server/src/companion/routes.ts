@@ -7,9 +7,8 @@ import {
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
-import { sessionOf } from '../accounts/require-session';
+import { limitAccountRate, sessionOf } from '../accounts/require-session';
 import type { App } from '../http/app';
-import { limitRate } from '../http/limit-rate';
 import type { Services } from '../services';
 import { answerChat } from './answer-chat';
 import { reportReply } from './reports';
@@ -24,10 +23,7 @@ export function companionRoutes(app: App, services: Services): void {
       response: { 200: z.union([conversationAnswerSchema, lessonAnswerSchema]) },
     },
     // Failed calls escape the daily limit, yet they still keep the model busy.
-    onRequest: limitRate(app, {
-      perMinute: chatsPerMinutePerAccount,
-      keyGenerator: (request) => sessionOf(request).userId,
-    }),
+    onRequest: limitAccountRate(app, chatsPerMinutePerAccount),
     handler(request, reply) {
       const signal = abortOnTimeoutOrHangUp(reply, modelTimeout);
       return answerChat(services, sessionOf(request).userId, request.body, signal);

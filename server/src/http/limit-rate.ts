@@ -11,10 +11,9 @@ interface RateLimit {
 }
 
 /** An `onRequest` hook, so that a request is refused before its body is read. */
-export function limitRate(
-  app: App,
-  { perMinute, ...options }: RateLimit,
-): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+export type RateLimiter = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+
+export function limitRate(app: App, { perMinute, ...options }: RateLimit): RateLimiter {
   const count = app.createRateLimit({ max: perMinute, timeWindow: MINUTE, ...options });
 
   return async (request, reply) => {

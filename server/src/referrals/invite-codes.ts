@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@predictions/core';
 
+import { withUserLocked } from '../accounts/lock-user';
 import type { Database } from '../database/database';
 
 /** An account gets its code the first time that it asks. */
@@ -14,11 +15,13 @@ export async function inviteCodeOf(database: Database, userId: string): Promise<
   if (existing) return existing.code;
 
   // A conflict means that the code is taken or that a parallel request won. Asking again settles both.
-  await database
-    .insertInto('inviteCodes')
-    .values({ userId, code: randomCode() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await withUserLocked(database, userId, (transaction) =>
+    transaction
+      .insertInto('inviteCodes')
+      .values({ userId, code: randomCode() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
   return inviteCodeOf(database, userId);
 }
 

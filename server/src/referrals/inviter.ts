@@ -1,7 +1,7 @@
 import { type Invitations, MAX_SENT_INVITATIONS } from '@predictions/core';
 import { sql } from 'kysely';
 
-import { lockUser } from '../accounts/lock-user';
+import { withUserLocked } from '../accounts/lock-user';
 import type { Database } from '../database/database';
 import { inviteCodeOf } from './invite-codes';
 
@@ -13,8 +13,7 @@ export async function invitationsOf(database: Database, inviterId: string): Prom
 }
 
 export function recordSent(database: Database, inviterId: string, ids: string[]): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, inviterId);
+  return withUserLocked(database, inviterId, async (transaction) => {
     const { invited } = await countReferrals(transaction, inviterId);
 
     const counted = ids.slice(0, MAX_SENT_INVITATIONS - invited);

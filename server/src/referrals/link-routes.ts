@@ -2,6 +2,7 @@ import { INVITE_PATH, readInviteCode } from '@predictions/core';
 import { z } from 'zod';
 
 import type { App } from '../http/app';
+import { sendPage } from '../http/send-page';
 import type { Services } from '../services';
 import { invitePage } from './invite-page';
 
@@ -14,12 +15,7 @@ export function inviteLinkRoutes(app: App, { publishedApp }: Services): void {
     handler(request, reply) {
       const code = readInviteCode(request.params.code);
 
-      return reply
-        .status(code === null ? 404 : 200)
-        .type('text/html; charset=utf-8')
-        .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
-        .header('referrer-policy', 'no-referrer')
-        .send(invitePage(publishedApp, code));
+      return sendPage(reply.status(code === null ? 404 : 200), invitePage(publishedApp, code));
     },
   });
 

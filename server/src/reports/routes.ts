@@ -46,7 +46,7 @@ export function reportRoutes(app: App, services: Services): void {
       const { userId } = sessionOf(request);
       const address = await redeemCode(services, userId, request.body.code);
 
-      await subscribe(database, userId, address);
+      await subscribe(services, userId, address);
       return { address };
     },
   });
@@ -54,7 +54,7 @@ export function reportRoutes(app: App, services: Services): void {
   app.delete('/weekly-email', {
     schema: { summary: 'Turn the weekly email off', response: { 204: z.undefined() } },
     async handler(request, reply) {
-      await unsubscribe(database, { userId: sessionOf(request).userId });
+      await unsubscribe(services, { userId: sessionOf(request).userId });
       return reply.status(204).send();
     },
   });

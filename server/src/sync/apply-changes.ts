@@ -6,7 +6,7 @@ import { planWrites } from './plan-writes';
 import { type Account, readAccount } from './read-rows';
 import { writeRows } from './write-rows';
 
-// Their ids are fixed, so a tombstone would block that day or milestone for good.
+// The app never deletes these. A milestone's id is fixed, so a tombstone would block it for good.
 const changeSchema = rowSchema.refine(
   (row) => !(row.deleted && (row.kind === 'programDay' || row.kind === 'milestone')),
   { path: ['deleted'], message: 'Program days and milestones are never deleted.' },

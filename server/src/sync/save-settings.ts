@@ -11,7 +11,9 @@ export async function saveSettings(
   account: Account,
   { preferences = {}, timeZone = account.timeZone }: SyncRequest,
 ): Promise<void> {
-  const hasMoved = timeZone !== account.timeZone && IANAZone.isValidZone(timeZone);
+  // A zone's name is valid in any mix of capitals, and luxon caches each spelling for good.
+  const zone = timeZone.toLowerCase();
+  const hasMoved = zone !== account.timeZone && IANAZone.isValidZone(zone);
   if (account.hasSynced && !hasMoved && Object.keys(preferences).length === 0) return;
 
   await database
@@ -19,7 +21,7 @@ export async function saveSettings(
     .set({
       hasSynced: true,
       preferences: sql`preferences || ${preferences}`,
-      timeZone: hasMoved ? timeZone : undefined,
+      timeZone: hasMoved ? zone : undefined,
     })
     .where('id', '=', account.id)
     .execute();

@@ -5,7 +5,8 @@ import { decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { OAuth2Server } from 'oauth2-mock-server';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
-import { APPLE, createIdentityVerifier, GOOGLE } from '../../src/accounts/identity-verifier';
+import { createIdentityVerifier } from '../../src/accounts/identity-verifier';
+import { APPLE, GOOGLE } from '../../src/accounts/signed-tokens';
 import { loopbackServer } from '../support/loopback-server';
 
 const NONCE = 'the nonce that the phone made';

@@ -52,6 +52,14 @@ test.each([
   expect(await statusWith(parts.join('.'))).toBe(401);
 });
 
+test("an account's id has one spelling in its tokens", async () => {
+  const user = await server.signIn();
+
+  const response = await server.refresh({ ...user, accountId: user.accountId.toUpperCase() });
+
+  expect(response.json().sessionToken).toContain(user.accountId);
+});
+
 test('a refresh token is no session token', async () => {
   const user = await server.signIn();
 

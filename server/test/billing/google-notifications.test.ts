@@ -74,6 +74,14 @@ test("Play's test notification is accepted", async () => {
   expect(response.statusCode).toBe(204);
 });
 
+test('a message on the topic that is not from Play is refused by name', async () => {
+  const { buyer } = await aGoogleBuyer();
+
+  const response = await buyer.notify({ message: { data: btoa('hello') } }, await pushHeaders());
+
+  expect(response.json().message).toMatch(/^message\.data: /);
+});
+
 test.each([
   ['no token', {}],
   ["another service account's token", await pushHeaders({ email: 'someone@example.com' })],

@@ -8,9 +8,10 @@ afterAll(server.stop);
 
 const { paths } = (await server.app.inject('/openapi.json')).json();
 const METHODS = ['get', 'post', 'put', 'delete'] as const;
-const guardedRoutes = Object.keys(paths).flatMap((url) =>
-  METHODS.filter((method) => paths[url][method]?.security).map((method) => ({ method, url })),
+const routes = Object.keys(paths).flatMap((url) =>
+  METHODS.filter((method) => paths[url][method]).map((method) => ({ method, url })),
 );
+const guardedRoutes = routes.filter(({ method, url }) => paths[url][method].security);
 
 test('the description is made from the schemas that requests are checked against', () => {
   const { schema } = paths['/worries/{id}'].put.requestBody.content['application/json'];
@@ -21,9 +22,16 @@ test('the description is made from the schemas that requests are checked against
   });
 });
 
-test('the description says which routes need a session', () => {
-  expect(guardedRoutes).toContainEqual({ method: 'post', url: '/sync' });
-  expect(guardedRoutes).not.toContainEqual({ method: 'post', url: '/auth/sign-in' });
+test('every route needs a session, unless it is listed here', () => {
+  const openRoutes = routes.filter((route) => !guardedRoutes.includes(route));
+
+  expect(openRoutes.map(({ url }) => url)).toEqual([
+    '/health',
+    '/ready',
+    '/auth/sign-in',
+    '/auth/refresh',
+    '/store-notifications/{store}',
+  ]);
 });
 
 test.each(guardedRoutes)('$method $url refuses a caller with no session', async (route) => {

@@ -25,7 +25,7 @@ test('Sentry is sent nothing private from any request', async () => {
   expect(secrets).toEqual([]);
 });
 
-test('Sentry hears of a crash, but not of a refusal', async () => {
+test('the crash is the only error that Sentry hears of', async () => {
   const { items } = await sentToSentry();
 
   expect(items.flatMap((item) => item.exception?.values ?? [])).toMatchObject([

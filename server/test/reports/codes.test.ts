@@ -89,6 +89,23 @@ test("one address's code cannot confirm an address that was given later", async 
   expect((await typeCode(user, code)).json().code).toBe('wrong_code');
 });
 
+test('a code still works after the next one could not be sent', async () => {
+  const { user, code, address, faults } = await someoneWithACode();
+  faults.isDown = true;
+  await askForCode(user, address);
+
+  expect((await typeCode(user, code)).json()).toEqual({ address });
+});
+
+test('a code that could not be sent cannot be guessed at', async () => {
+  const { signIn, faults } = await someoneWithACode();
+  const user = await signIn();
+  faults.isDown = true;
+  await askForCode(user);
+
+  expect((await typeCode(user, '000000')).json().code).toBe('code_expired');
+});
+
 test('the old address stays until a new one is confirmed', async () => {
   const { user, code, address } = await someoneWithACode();
   await typeCode(user, code);
@@ -103,6 +120,13 @@ test('an address that the mail server refuses is named as the problem', async ()
   faults.replies.set(address, 550);
 
   expect((await askForCode(user, address)).json().code).toBe('address_refused');
+});
+
+test('a mail server that will not relay for us is not held against the address', async () => {
+  const { user, address, faults } = await someoneWithACode();
+  faults.refusesToRelay = true;
+
+  expect((await askForCode(user, address)).json().code).toBe('mail_unavailable');
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@predictions/core';
 import { expect, test } from 'vitest';
 
-import { startReportsJob } from '../../src/reports/job';
+import { startJob } from '../../src/job/start-job';
 import { tablesHolding } from '../support/tables-holding';
 import { aMailingServer, anAddress, askForCode, MONDAY_MORNING } from './support/mailing';
 
@@ -10,7 +10,7 @@ test("no table, pg-boss's included, keeps anything of a deleted account's waitin
   const reader = await aReader();
   faults.replies.set(reader.address, 452);
   services.clock.moveTo(Date.parse(MONDAY_MORNING));
-  const job = await startReportsJob(services);
+  const job = await startJob(services);
   await expect.poll(() => recipientsTried, { timeout: 30_000 }).toHaveLength(1);
   await job.stop();
 

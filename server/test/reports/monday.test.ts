@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { startReportsJob } from '../../src/reports/job';
-import { runReports } from '../../src/reports/run-reports';
+import { startJob } from '../../src/job/start-job';
+import { runJob } from '../../src/job/run-job';
 import { aWorryRow } from '../support/rows';
 import { serverForThisTest } from '../support/test-server';
 import { aMailingServer, MONDAY_MORNING } from './support/mailing';
@@ -82,7 +82,7 @@ test('two servers that run the job together send one report', async () => {
     create trigger linger before update on report_deliveries for each row execute function linger();
   `.execute(database);
 
-  await Promise.all(both.map((services) => runReports(services)));
+  await Promise.all(both.map((services) => runJob(services)));
 
   expect(inbox).toHaveLength(1);
 });
@@ -91,7 +91,7 @@ test('pg-boss runs the job when two servers start together', async () => {
   const { aReader, both, inbox } = await twoServersOnMondayMorning();
   await aReader();
 
-  const jobs = await Promise.all(both.map(startReportsJob));
+  const jobs = await Promise.all(both.map(startJob));
   onTestFinished(async () => void (await Promise.all(jobs.map((job) => job.stop()))));
 
   await expect.poll(() => inbox.length, { timeout: 30_000 }).toBe(1);

@@ -85,3 +85,14 @@ test("one reader's link leaves another subscribed", async () => {
 
   expect(await addressOf(other)).toBe(other.address);
 });
+
+test.each([
+  ["You're unsubscribed", ''],
+  ['This link is no longer in use', '-of-an-earlier-address'],
+])('the page says "%s" only when that is so', async (heading, tokenSuffix) => {
+  const { app, url } = await aReportInTheInbox();
+
+  const { body } = await app.inject({ method: 'POST', url: url + tokenSuffix });
+
+  expect(body.replaceAll('&#39;', "'")).toContain(heading);
+});

@@ -45,10 +45,9 @@ test.each(['/weekly-email', '/account'])(
 );
 
 test('bad addresses hold up nobody else', async () => {
-  const { aReader, runJobAt, faults, inbox } = await aMailingServer();
-  const unlucky = [await aReader(), await aReader(), await aReader(), await aReader()];
+  const { aReader, fillMailboxes, runJobAt, inbox } = await aMailingServer();
+  fillMailboxes(await aReader(), await aReader(), await aReader(), await aReader());
   const reader = await aReader();
-  unlucky.forEach(({ address }) => faults.replies.set(address, 452));
 
   await runJobAt(MONDAY_MORNING);
 

@@ -13,7 +13,7 @@ export function productionEnvironment(databaseUrl: string, scratchFolder: string
     HOST: '127.0.0.1',
     PORT: '0',
     TRUSTED_PROXIES: '127.0.0.1',
-    DELETED_ACCOUNTS_FILE: join(scratchFolder, 'deleted-accounts.txt'),
+    DELETIONS_FILE: join(scratchFolder, 'deletions.txt'),
     APPLE_BUNDLE_ID: 'com.example.predictions',
     APPLE_TEAM_ID: 'TEAM123456',
     APPLE_SIGN_IN_KEY_ID: 'KEY1234567',

@@ -16,7 +16,7 @@ export async function startTestServer({
 }: Overrides = {}) {
   const logLines: string[] = [];
   const log = createLog({ write: (line) => logLines.push(line) });
-  const services = Object.assign(await createDevServices(databaseUrl, log), overrides);
+  const services = Object.assign(createDevServices(databaseUrl, log), overrides);
   const app = await buildServer(services);
 
   return {

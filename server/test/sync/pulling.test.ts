@@ -77,22 +77,29 @@ test('large records make a page end early', async () => {
   expect([first.rows.length, second.rows.length]).toEqual([32, 8]);
 });
 
-test('each of eight phones that write at once ends up with every row', async () => {
-  const user = await server.signIn();
-  const phones = Array.from({ length: 8 }, () => ({ cursor: 0, ids: new Set<string>() }));
+function aPhoneOf(user: TestUser) {
+  const ids = new Set<string>();
+  let cursor = 0;
 
-  async function syncPhone(phone: (typeof phones)[number], changes: Row[]) {
-    const { rows, cursor } = await user.sync({ cursor: phone.cursor, changes });
-    for (const { id } of [...changes, ...rows]) phone.ids.add(id);
-    phone.cursor = cursor;
+  async function sync(changes: Row[] = []) {
+    const answer = await user.sync({ cursor, changes });
+    for (const { id } of [...changes, ...answer.rows]) ids.add(id);
+    cursor = answer.cursor;
   }
 
-  await Promise.all(
-    phones.map(async (phone) => {
-      for (let round = 0; round < 25; round++) await syncPhone(phone, [aWorryRow()]);
-    }),
-  );
-  await Promise.all(phones.map((phone) => syncPhone(phone, [])));
+  async function writeOneByOne(count: number) {
+    for (let written = 0; written < count; written++) await sync([aWorryRow()]);
+  }
+
+  return { ids, sync, writeOneByOne };
+}
+
+test('each of eight phones that write at once ends up with every row', async () => {
+  const user = await server.signIn();
+  const phones = Array.from({ length: 8 }, () => aPhoneOf(user));
+
+  await Promise.all(phones.map((phone) => phone.writeOneByOne(25)));
+  await Promise.all(phones.map((phone) => phone.sync()));
 
   expect(phones.map((phone) => phone.ids.size)).toEqual(Array(8).fill(200));
 });

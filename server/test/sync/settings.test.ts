@@ -33,9 +33,10 @@ test('two phones that change different preferences both keep their change', asyn
 });
 
 test.each([
-  ['Asia/Kathmandu', 'Asia/Kathmandu'],
-  ['Mars/Olympus_Mons', 'Europe/London'],
-  [undefined, 'Europe/London'],
+  ['Asia/Kathmandu', 'asia/kathmandu'],
+  ['ASIA/kathMANDU', 'asia/kathmandu'],
+  ['Mars/Olympus_Mons', 'europe/london'],
+  [undefined, 'europe/london'],
 ])('a sync from %s leaves the account in %s', async (timeZone, expected) => {
   const user = await server.signIn();
   await user.sync({ timeZone: 'Europe/London' });

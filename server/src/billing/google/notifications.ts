@@ -1,8 +1,9 @@
-import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 
-import type { Platform } from '../../accounts/identity-verifier';
-import { notFromTheStore, type ReceiptVerifier, storeUnavailable } from '../receipt-verifier';
+import { createTokenReader, type Platform } from '../../accounts/signed-tokens';
+import { bearerToken } from '../../accounts/tokens';
+import { RefusalError } from '../../http/refusal';
+import { notFromTheStore, type ReceiptVerifier } from '../receipt-verifier';
 
 /** Who signs Pub/Sub's pushes. */
 export interface PushSigner extends Platform {
@@ -18,32 +19,26 @@ const notificationSchema = z.object({
 });
 
 export function createNotificationReader(signer: PushSigner): ReceiptVerifier['readNotification'] {
-  const keys = createRemoteJWKSet(new URL(signer.keysUrl));
-
-  async function isFromPubSub(token: string): Promise<boolean> {
-    try {
-      const { payload } = await jwtVerify(token, keys, {
-        algorithms: ['RS256'],
-        issuer: signer.issuers,
-        audience: signer.audiences,
-        requiredClaims: ['exp'],
-      });
-
-      return payload.email === signer.serviceAccount && payload.email_verified === true;
-    } catch (error) {
-      if (error instanceof errors.JOSEError) return false;
-      throw storeUnavailable(error);
-    }
-  }
+  const readToken = createTokenReader(signer);
 
   return async ({ authorization, body }) => {
-    const token = authorization?.replace(/^Bearer /, '');
-    if (!token || !(await isFromPubSub(token))) throw notFromTheStore();
+    const claims = await readToken(bearerToken(authorization));
+    const isFromPubSub = claims?.email === signer.serviceAccount && claims.email_verified === true;
+    if (!isFromPubSub) throw notFromTheStore();
 
-    const json = Buffer.from(pushSchema.parse(body).message.data, 'base64').toString();
-    const notification = notificationSchema.parse(JSON.parse(json));
+    const notification = notificationIn(body);
     const event = notification.subscriptionNotification ?? notification.voidedPurchaseNotification;
 
     return event?.purchaseToken ?? null;
   };
+}
+
+function notificationIn(push: unknown): z.infer<typeof notificationSchema> {
+  try {
+    const json = Buffer.from(pushSchema.parse(push).message.data, 'base64').toString();
+    return notificationSchema.parse(JSON.parse(json));
+  } catch (cause) {
+    const message = 'message.data: Must be a Play notification in base64.';
+    throw new RefusalError(400, 'invalid_request', message, { cause });
+  }
 }

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES, MINUTE } from '@predictions/core';
 
+import { withUserLocked } from '../../accounts/lock-user';
 import { hashOf } from '../../accounts/tokens';
 import type { Database } from '../../database/database';
 import { RefusalError } from '../../http/refusal';
@@ -19,19 +20,8 @@ export async function sendCode(
 ): Promise<void> {
   const now = clock.now();
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
-  const expiresAt = new Date(now + EMAIL_CODE_MINUTES * MINUTE);
-  const stored = { address, codeHash: hashOfCode(userId, code), tries: 0, expiresAt };
 
-  const sendId = await database.transaction().execute(async (transaction) => {
-    const id = await countSend(transaction, { userId, address, now });
-    await transaction
-      .insertInto('emailCodes')
-      .values({ userId, ...stored })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet(stored))
-      .execute();
-    return id;
-  });
-
+  const sendId = await countSend(database, { userId, address, now });
   const result = await mailer.send(codeMail(address, code)).catch(async (cause: unknown) => {
     await uncountSend(database, sendId);
     const message = "We can't send email just now. Please try again in a few minutes.";
@@ -42,6 +32,17 @@ export async function sendCode(
     const message = "That address doesn't take our mail. Check its spelling, or try another.";
     throw new RefusalError(400, 'address_refused', message);
   }
+
+  // Only now, or each failed send would end the last code and bring fresh guesses uncounted.
+  const expiresAt = new Date(now + EMAIL_CODE_MINUTES * MINUTE);
+  const stored = { address, codeHash: hashOfCode(userId, code), tries: 0, expiresAt };
+  await withUserLocked(database, userId, (transaction) =>
+    transaction
+      .insertInto('emailCodes')
+      .values({ userId, ...stored })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(stored))
+      .execute(),
+  );
 }
 
 /** Uses the code up and gives the address that it was sent to, or refuses. */

@@ -1,7 +1,7 @@
 import { DAY } from '@predictions/core';
 import { sql } from 'kysely';
 
-import { lockUser } from '../../accounts/lock-user';
+import { withUserLocked } from '../../accounts/lock-user';
 import { hashOf } from '../../accounts/tokens';
 import type { Database } from '../../database/database';
 import { RefusalError } from '../../http/refusal';
@@ -18,36 +18,34 @@ interface Send {
 }
 
 /** Counts a code that is about to be sent and gives the count's id, or refuses. */
-export async function countSend(
-  transaction: Database,
-  { userId, address, now }: Send,
-): Promise<string> {
+export function countSend(database: Database, { userId, address, now }: Send): Promise<string> {
   const addressGroup = groupOf(address);
 
-  // Parallel requests wait here, whether they share the account or the address.
-  await lockUser(transaction, userId);
-  await sql`select pg_advisory_xact_lock(hashtext(${addressGroup}))`.execute(transaction);
+  return withUserLocked(database, userId, async (transaction) => {
+    // Other accounts that name this address wait too.
+    await sql`select pg_advisory_xact_lock(hashtext(${addressGroup}))`.execute(transaction);
 
-  const earlier = await transaction
-    .selectFrom('emailCodeSends')
-    .select(['userId', 'addressGroup'])
-    .where((row) => row.or({ userId, addressGroup }))
-    .where('sentAt', '>', new Date(now - DAY))
-    .execute();
-  const byAccount = earlier.filter((send) => send.userId === userId).length;
-  const toAddress = earlier.filter((send) => send.addressGroup === addressGroup).length;
+    const earlier = await transaction
+      .selectFrom('emailCodeSends')
+      .select(['userId', 'addressGroup'])
+      .where((row) => row.or({ userId, addressGroup }))
+      .where('sentAt', '>', new Date(now - DAY))
+      .execute();
+    const byAccount = earlier.filter((send) => send.userId === userId).length;
+    const toAddress = earlier.filter((send) => send.addressGroup === addressGroup).length;
 
-  if (Math.max(byAccount, toAddress) >= MAX_CODES_PER_DAY) {
-    const message = "That's as many codes as we can send in a day. Please try again tomorrow.";
-    throw new RefusalError(429, 'too_many_codes', message);
-  }
+    if (Math.max(byAccount, toAddress) >= MAX_CODES_PER_DAY) {
+      const message = "That's as many codes as we can send in a day. Please try again tomorrow.";
+      throw new RefusalError(429, 'too_many_codes', message);
+    }
 
-  const { id } = await transaction
-    .insertInto('emailCodeSends')
-    .values({ userId, addressGroup, sentAt: new Date(now) })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+    const { id } = await transaction
+      .insertInto('emailCodeSends')
+      .values({ userId, addressGroup, sentAt: new Date(now) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  });
 }
 
 export async function uncountSend(database: Database, id: string): Promise<void> {

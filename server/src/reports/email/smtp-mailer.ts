@@ -12,6 +12,8 @@ const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 const refusedAddressSchema = z.object({
   command: z.literal('RCPT TO'),
   responseCode: z.int().min(500),
+  // Status 5.7 is about our right to send, such as "Relay access denied", and not about the address.
+  response: z.string().refine((reply) => !/^\d{3}[ -]5\.7\./.test(reply)),
 });
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: MailEnvironment): Mailer {

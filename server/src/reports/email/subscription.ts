@@ -1,5 +1,11 @@
-import { randomToken } from '../../accounts/tokens';
+import { randomUUID } from 'node:crypto';
+
+import type { DeletionList } from '../../accounts/deletion-list';
+import { withUserLocked } from '../../accounts/lock-user';
 import type { Database } from '../../database/database';
+import type { Services } from '../../services';
+
+type Subscriber = { userId: string } | { unsubscribeToken: string };
 
 export function findSubscription(
   database: Database,
@@ -13,27 +19,50 @@ export function findSubscription(
 }
 
 /** The token is new each time, so that mail to an old address cannot stop mail to this one. */
-export async function subscribe(
-  database: Database,
+export function subscribe(
+  { database, deletionList }: Services,
   userId: string,
   address: string,
 ): Promise<void> {
-  const subscription = { address, unsubscribeToken: randomToken() };
+  return withUserLocked(database, userId, async (transaction) => {
+    await eraseForGood(transaction, deletionList, { userId });
 
-  await database
-    .insertInto('weeklyEmails')
-    .values({ userId, ...subscription })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(subscription))
-    .execute();
+    await transaction
+      .insertInto('weeklyEmails')
+      .values({ userId, address, unsubscribeToken: randomUUID() })
+      .execute();
+  });
 }
 
-/** Forgets the address. */
-export async function unsubscribe(
-  database: Database,
-  who: { userId: string } | { unsubscribeToken: string },
-): Promise<void> {
-  await database
+/** Forgets the address. False when there was none. */
+export function unsubscribe(
+  { database, deletionList }: Services,
+  subscriber: Subscriber,
+): Promise<boolean> {
+  return database
+    .transaction()
+    .execute((transaction) => eraseForGood(transaction, deletionList, subscriber));
+}
+
+async function eraseForGood(
+  transaction: Database,
+  deletionList: DeletionList,
+  subscriber: Subscriber,
+): Promise<boolean> {
+  const erased = await eraseSubscription(transaction, subscriber);
+  if (!erased) return false;
+
+  await deletionList.add({ kind: 'weeklyEmail', id: erased.unsubscribeToken });
+  return true;
+}
+
+export function eraseSubscription(
+  transaction: Database,
+  subscriber: Subscriber,
+): Promise<{ unsubscribeToken: string } | undefined> {
+  return transaction
     .deleteFrom('weeklyEmails')
-    .where((row) => row.and(who))
-    .execute();
+    .where((row) => row.and(subscriber))
+    .returning('unsubscribeToken')
+    .executeTakeFirst();
 }

@@ -1,7 +1,7 @@
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import { addScope, type App } from '../../http/app';
+import { sendPage } from '../../http/send-page';
 import type { Services } from '../../services';
 import { mailBody, paragraph, type Part } from './mail-body';
 import { unsubscribe } from './subscription';
@@ -19,8 +19,13 @@ const QUESTION = mailBody('Stop the weekly email?', [
 const DONE = mailBody("You're unsubscribed", [
   paragraph("We've forgotten your address. You can turn the email on again in Settings."),
 ]);
+const OUT_OF_DATE = mailBody('This link is no longer in use', [
+  paragraph(
+    'You may have unsubscribed already. If the email still comes, use the link in the latest one, or turn it off in Settings.',
+  ),
+]);
 
-export function unsubscribeRoutes(app: App, { database }: Services): Promise<void> {
+export function unsubscribeRoutes(app: App, services: Services): Promise<void> {
   const path = `${UNSUBSCRIBE_PATH}:token`;
   const schema = { hide: true, params: z.object({ token: z.string().regex(/^[\w-]+$/) }) };
 
@@ -29,18 +34,11 @@ export function unsubscribeRoutes(app: App, { database }: Services): Promise<voi
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
 
     // Spam filters follow links, so opening this one only asks.
-    scope.get(path, { schema }, (_request, reply) => sendPage(reply, QUESTION));
+    scope.get(path, { schema }, (_request, reply) => sendPage(reply, QUESTION.html));
 
     scope.post(path, { schema }, async (request, reply) => {
-      await unsubscribe(database, { unsubscribeToken: request.params.token });
-      return sendPage(reply, DONE);
+      const wasOn = await unsubscribe(services, { unsubscribeToken: request.params.token });
+      return sendPage(reply, wasOn ? DONE.html : OUT_OF_DATE.html);
     });
   });
-}
-
-function sendPage(reply: FastifyReply, { html }: Part): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
-    .send(html);
 }

@@ -1,4 +1,4 @@
-import { lockUser } from '../../accounts/lock-user';
+import { withUserLocked } from '../../accounts/lock-user';
 import type { Session } from '../../accounts/sessions';
 import type { Database } from '../../database/database';
 import { unauthorized } from '../../http/refusal';
@@ -10,8 +10,7 @@ export function savePushToken(database: Database, session: Session, token: strin
   const { userId, sessionId } = session;
   const row = { userId, sessionId, ticketId: null, pushedAt: null };
 
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
+  return withUserLocked(database, userId, async (transaction) => {
     // A sign-out may have overtaken this request.
     await transaction
       .selectFrom('sessions')

@@ -13,25 +13,29 @@ const RECIPIENTS = { email: 'weeklyEmails', push: 'pushTokens' } as const;
 /** Queues this week's report for everyone whose Monday morning has come. Safe to repeat. */
 export async function queueReports(database: Database, now: number): Promise<void> {
   const zones = await database.selectFrom('users').select('timeZone').distinct().execute();
+  const ready = zones.map(({ timeZone }) => timeZone).filter((zone) => isMondayDaytime(now, zone));
+  if (ready.length === 0) return;
 
-  for (const { timeZone } of zones) {
-    const there = DateTime.fromMillis(now, { zone: timeZone });
-    if (there.weekday !== MONDAY || there.hour < FIRST_HOUR || there.hour > LAST_HOUR) continue;
-
-    await queueInZone(database, 'email', timeZone, there);
-    await queueInZone(database, 'push', timeZone, there);
-  }
+  await queueInZones(database, 'email', ready, now);
+  await queueInZones(database, 'push', ready, now);
 }
 
-async function queueInZone(
+function isMondayDaytime(now: number, zone: string): boolean {
+  const { weekday, hour } = DateTime.fromMillis(now, { zone });
+
+  return weekday === MONDAY && hour >= FIRST_HOUR && hour <= LAST_HOUR;
+}
+
+/** It is the same Monday in all of these zones. */
+async function queueInZones(
   database: Database,
   channel: Channel,
-  timeZone: string,
-  now: DateTime,
+  zones: string[],
+  now: number,
 ): Promise<void> {
   // A date and not a moment, so that someone who flies west that day gets no second report.
-  const monday = now.toFormat('yyyy-MM-dd');
-  const fresh = { monday, attempts: 0, dueAt: now.toJSDate() };
+  const monday = DateTime.fromMillis(now, { zone: zones[0] }).toFormat('yyyy-MM-dd');
+  const fresh = { monday, attempts: 0, dueAt: new Date(now) };
 
   const alreadyQueued = database
     .selectFrom('reportDeliveries')
@@ -48,7 +52,7 @@ async function queueInZone(
       val(fresh.attempts).as('attempts'),
       val(fresh.dueAt).as('dueAt'),
     ])
-    .where('timeZone', '=', timeZone)
+    .where('timeZone', 'in', zones)
     .where('id', 'in', owed)
     // Two processes lock in the same order, and pass over an account that is being deleted.
     .orderBy('id')

@@ -11,7 +11,7 @@ import { createSmtpMailer } from '../../../src/reports/email/smtp-mailer';
 export async function startMailServer() {
   const inbox: (ParsedMail & { recipient?: string })[] = [];
   /** `replies` gives an address an SMTP error code in place of acceptance. */
-  const faults = { isDown: false, replies: new Map<string, number>() };
+  const faults = { isDown: false, refusesToRelay: false, replies: new Map<string, number>() };
   const recipientsTried: string[] = [];
 
   const server = new SMTPServer({
@@ -19,6 +19,8 @@ export async function startMailServer() {
     disableReverseLookup: true,
     onConnect: (_session, done) => done(faults.isDown ? smtpError(421, 'Closed') : undefined),
     onRcptTo({ address }, _session, done) {
+      if (faults.refusesToRelay) return done(smtpError(554, '5.7.1 Relay access denied'));
+
       const code = faults.replies.get(address);
       recipientsTried.push(address);
       done(code ? smtpError(code, `Not for ${address}`) : undefined);
@@ -42,6 +44,9 @@ export async function startMailServer() {
     inbox,
     faults,
     recipientsTried,
+    fillMailboxes(...readers: { address: string }[]) {
+      for (const { address } of readers) faults.replies.set(address, 452);
+    },
     lastCode: () => inbox.at(-1)?.text?.match(/\d{6}/)?.[0] ?? 'none',
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runReports } from '../../../src/reports/run-reports';
+import { runJob } from '../../../src/job/run-job';
 import { aWorryRow } from '../../support/rows';
 import { scratchDatabase } from '../../support/scratch';
 import { serverForThisTest } from '../../support/test-server';
@@ -49,7 +49,7 @@ export async function aMailingServer() {
   async function runJobAt(...times: (string | number)[]) {
     for (const time of times) {
       server.services.clock.moveTo(new Date(time).getTime());
-      await runReports(server.services);
+      await runJob(server.services);
     }
   }
 

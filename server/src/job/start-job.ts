@@ -2,9 +2,9 @@ import PgBoss from 'pg-boss';
 
 import { inTransaction } from '../database/pool';
 import type { Services } from '../services';
-import { runReports } from './run-reports';
+import { runJob } from './run-job';
 
-const QUEUE = 'weekly-reports';
+const QUEUE = 'every-five-minutes';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 interface RunningJob {
@@ -13,10 +13,10 @@ interface RunningJob {
 }
 
 /**
- * Has one of the server's processes run the reports, now and on a schedule. The job carries no
+ * Has one of the server's processes run the job, now and on a schedule. The job carries no
  * data. Who is owed a report is in `report_deliveries`, whose rows go with a deleted account.
  */
-export async function startReportsJob(services: Services): Promise<RunningJob> {
+export async function startJob(services: Services): Promise<RunningJob> {
   const { pool, log } = services;
   const stopping = new AbortController();
   const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
@@ -32,7 +32,7 @@ export async function startReportsJob(services: Services): Promise<RunningJob> {
 
   await boss.schedule(QUEUE, EVERY_FIVE_MINUTES);
   await boss.send({ name: QUEUE });
-  await boss.work(QUEUE, () => runReports(services, stopping.signal));
+  await boss.work(QUEUE, () => runJob(services, stopping.signal));
 
   return {
     stop() {
