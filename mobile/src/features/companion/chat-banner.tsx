@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAccount } from '../../shell/account';
+import { useLocalValue } from '../../shell/use-local-value';
 import { useNow, useTimeZone } from '../../shell/use-time';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -10,6 +12,7 @@ import { Text } from '../../ui/text';
 import { GUTTER, space, themedStyles, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ClearChatButton } from './clear-chat-button';
+import { HELP_PINNED_UNTIL } from './help-pin';
 
 // These lines never scroll away, so at the largest sizes they would leave the chat no room.
 const MAX_BANNER_SCALE = 1.3;
@@ -19,6 +22,8 @@ export function ChatBanner({ messages }: { messages: readonly ChatMessage[] }): 
   const styles = useStyles();
   const now = useNow();
   const timeZone = useTimeZone();
+  const pinnedUntil = useLocalValue(useAccount().local, HELP_PINNED_UNTIL);
+  const showsHelp = now < pinnedUntil || isHelpPinned(messages, now, timeZone);
 
   return (
     <View style={styles.banner}>
@@ -34,7 +39,7 @@ export function ChatBanner({ messages }: { messages: readonly ChatMessage[] }): 
         </Text>
         {messages.length > 0 && <ClearChatButton />}
       </Row>
-      {isHelpPinned(messages, now, timeZone) && (
+      {showsHelp && (
         <Touchable
           label={PINNED_HELP}
           onPress={() => router.navigate('/help')}

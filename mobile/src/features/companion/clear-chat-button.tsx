@@ -1,28 +1,41 @@
+import { inChatOrder, isHelpPinned, periodAround } from '@predictions/core';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../shell/account';
 import { useServices } from '../../shell/services';
 import { useSave } from '../../shell/use-save';
 import { IconButton } from '../../ui/button';
+import { HELP_PINNED_UNTIL } from './help-pin';
 
 const QUESTION = {
   title: 'Clear this chat?',
-  message: "Every message is deleted, on all your phones. This can't be undone.",
+  message: "Every message is deleted, on all of your phones. This can't be undone.",
   confirmLabel: 'Clear',
   destructive: true,
 };
 
 export function ClearChatButton(): ReactNode {
-  const { dialogs } = useServices();
-  const { journal } = useAccount();
+  const { clock, dialogs } = useServices();
+  const { journal, local } = useAccount();
   const save = useSave();
 
-  async function clear(): Promise<void> {
-    if (!(await dialogs.confirm(QUESTION))) return;
+  function clear(): void {
+    const messages = inChatOrder(journal.state.getState().records.chatMessage);
+    const ids = messages.map(({ id }) => id);
+    const now = clock.now();
+    const zone = clock.timeZone();
 
-    const ids = journal.state.getState().records.chatMessage.map(({ id }) => id);
-    save(() => journal.deleteRecords('chatMessage', ids));
+    if (isHelpPinned(messages, now, zone)) {
+      local.set(HELP_PINNED_UNTIL, periodAround(now, 'day', zone).end);
+    }
+    journal.deleteRecords('chatMessage', ids);
   }
 
-  return <IconButton icon="trash-outline" label="Clear chat" onPress={() => void clear()} />;
+  async function confirmAndClear(): Promise<void> {
+    if (await dialogs.confirm(QUESTION)) save(clear);
+  }
+
+  return (
+    <IconButton icon="trash-outline" label="Clear chat" onPress={() => void confirmAndClear()} />
+  );
 }

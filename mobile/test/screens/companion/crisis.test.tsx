@@ -81,6 +81,24 @@ test('the pin is gone the next day', async () => {
   expect(screen.queryByText(PINNED_HELP)).toBeNull();
 });
 
+test('clearing the chat leaves help pinned', async () => {
+  await openChat({ records: { chatMessage: [aFlaggedMessage()] } });
+
+  await tap('Clear chat');
+
+  expect(await screen.findByText('Talk it through')).toBeOnTheScreen();
+  expect(screen.getByText(PINNED_HELP)).toBeOnTheScreen();
+});
+
+test('the pin of a cleared chat is gone the next day', async () => {
+  const { clock } = await openChat({ records: { chatMessage: [aFlaggedMessage()] } });
+  await tap('Clear chat');
+
+  await happen(() => clock.advance({ days: 1 }));
+
+  expect(screen.queryByText(PINNED_HELP)).toBeNull();
+});
+
 test('the card still calls without a subscription', async () => {
   const { links } = await openApp({
     at: '/companion',
