@@ -65,6 +65,14 @@ test('crisis help opens without unlocking', async () => {
   expect(screen.getByText(/local emergency services/)).toBeOnTheScreen();
 });
 
+test('grounding can be followed without unlocking', async () => {
+  await openLockedApp();
+
+  await tap('Crisis help');
+
+  expect(screen.getByText('Five things you can see')).toBeOnTheScreen();
+});
+
 test("the lock screen's crisis help leaves out the safety plan", async () => {
   await openLockedApp({ at: '/help' });
 

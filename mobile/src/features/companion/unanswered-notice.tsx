@@ -1,4 +1,4 @@
-import { EXERCISE_NAMES, type ExerciseId, MAX_MESSAGES_PER_DAY } from '@predictions/core';
+import { EXERCISE_NAMES, MAX_MESSAGES_PER_DAY } from '@predictions/core';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import type { IconName } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { exerciseHref } from '../tools/exercise-href';
+import { BREATHE_NOW, exerciseHref } from '../tools/exercise-href';
 import type { ChatFailure } from './chat-failure';
 
 interface Wording {
@@ -16,15 +16,11 @@ interface Wording {
   link: { label: string; href: Href };
 }
 
-function linkTo(exercise: ExerciseId): Wording['link'] {
-  return { label: EXERCISE_NAMES[exercise], href: exerciseHref(exercise) };
-}
-
 const UNAVAILABLE: Wording = {
   icon: 'cloud-offline-outline',
   title: 'The companion is unavailable, try breathing tools',
   message: 'Your message is kept.',
-  link: linkTo('breathing'),
+  link: { label: EXERCISE_NAMES.breathing, href: BREATHE_NOW },
 };
 
 const NO_REPLY_YET: Wording = {
@@ -40,7 +36,7 @@ export const FAILURE_WORDING: Record<ChatFailure, Wording> = {
     icon: 'moon-outline',
     title: "Let's rest here for today",
     message: `The companion answers ${MAX_MESSAGES_PER_DAY} messages a day, and will be back tomorrow. You don't have to settle this before then. This may help you set it down.`,
-    link: linkTo('leaves-on-a-stream'),
+    link: { label: EXERCISE_NAMES['leaves-on-a-stream'], href: exerciseHref('leaves-on-a-stream') },
   },
   unsubscribed: {
     icon: 'lock-closed-outline',

@@ -5,7 +5,7 @@ import { List, ListRow } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { exerciseHref } from '../tools/exercise-href';
+import { BREATHE_NOW, exerciseHref } from '../tools/exercise-href';
 import { EXERCISE_ICONS } from '../tools/exercise-icons';
 import { CrisisLines } from './crisis-lines';
 import { IfSignedIn } from './if-signed-in';
@@ -30,7 +30,7 @@ export function HelpScreen(): ReactNode {
             icon={EXERCISE_ICONS.breathing}
             title="Box breathing"
             detail="Slow your breath, four counts at a time"
-            onPress={() => router.navigate(exerciseHref('breathing'))}
+            onPress={() => router.navigate(BREATHE_NOW)}
           />
         </List>
       </Section>

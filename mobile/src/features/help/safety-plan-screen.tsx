@@ -25,7 +25,7 @@ function SafetyPlanEditor(): ReactNode {
     <>
       {showsProblems && (
         <Text variant="caption" color="ready" centered>
-          Not saved yet. Check the note above.
+          Not saved yet.
         </Text>
       )}
       <Button label="Save" onPress={submit} />

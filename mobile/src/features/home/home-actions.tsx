@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '../../ui/button';
 import { Column, Row, useIsCramped } from '../../ui/layout';
+import { BREATHE_NOW } from '../tools/exercise-href';
 
 export function HomeActions(): ReactNode {
   const BreatheButton = useIsCramped() ? IconButton : Button;
@@ -13,7 +14,7 @@ export function HomeActions(): ReactNode {
         kind="secondary"
         icon="water-outline"
         label="Breathe"
-        onPress={() => router.navigate('/breathing')}
+        onPress={() => router.navigate(BREATHE_NOW)}
       />
       <Column fill>
         <Button label="+ Worry" onPress={() => router.navigate('/worries/new')} />

@@ -8,6 +8,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { GUTTER, space, themedStyles } from '../../ui/theme';
 import { CrisisLines } from '../help/crisis-lines';
+import { GroundingSteps } from '../help/grounding-steps';
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const [showsHelp, setShowsHelp] = useState(false);
@@ -40,6 +41,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
       >
         <Text variant="title">Crisis help</Text>
         <CrisisLines />
+        <GroundingSteps />
       </Page>
     );
   }

@@ -7,3 +7,6 @@ export function exerciseHref(id: ExerciseId, worryId?: string): Href {
 
   return { pathname: '/exercises/[id]', params: { id, worryId } };
 }
+
+/** Box breathing without its set-up, for someone who needs it now. */
+export const BREATHE_NOW: Href = { pathname: '/breathing', params: { start: 'now' } };

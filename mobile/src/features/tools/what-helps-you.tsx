@@ -22,7 +22,7 @@ export function WhatHelpsYou(): ReactNode {
   const detail =
     ranking.length > 0
       ? 'By your own ratings, the biggest drop first. An exercise can be worth doing even when distress stays.'
-      : `Rate your distress before and after a tool ${MIN_RATED_SESSIONS} times, and it is ranked here.`;
+      : `Rate your distress before and after an exercise. Once you have done that ${MIN_RATED_SESSIONS} times, it shows here.`;
 
   return (
     <Section title="What helps you" detail={detail}>

@@ -9,13 +9,34 @@ import { openApp, openFreshInstall } from '../../../../test/support/app/open-app
 async function startFromHome() {
   const app = await openApp();
   await tap('Breathe');
-  await tap('Start');
 
   return app;
 }
 
 const wait = (app, seconds) => happen(() => app.clock.advance({ seconds }));
 const heading = (name) => screen.getByRole('heading', { name });
+
+test.each([
+  ['/', 'Breathe'],
+  ['/help', 'Box breathing'],
+])('from %s, one tap starts the first breath', async (at, button) => {
+  await openApp({ at });
+
+  await tap(button);
+
+  expect(heading('Breathe in')).toBeOnTheScreen();
+});
+
+test('leaving out the holds starts again without them', async () => {
+  const app = await startFromHome();
+  await wait(app, 7);
+
+  await tap('Leave out the holds');
+  await wait(app, 4);
+
+  expect(heading('Breathe out')).toBeOnTheScreen();
+  expect(screen.getByText('1:56 left')).toBeOnTheScreen();
+});
 
 test('the phase follows the clock, however many ticks were missed', async () => {
   const app = await startFromHome();

@@ -1,11 +1,6 @@
-import {
-  BOX_BREATH,
-  BREATH_WITHOUT_HOLDS,
-  EXERCISE_NAMES,
-  type ExerciseSession,
-  newSession,
-} from '@predictions/core';
-import { type ReactNode, useState } from 'react';
+import { EXERCISE_NAMES, type ExerciseSession, newSession } from '@predictions/core';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { goBack } from '../../../shell/go-back';
 import { usePhone } from '../../../shell/phone';
@@ -24,39 +19,46 @@ const CLOSING = 'Let your breath find its own pace';
 
 export function BreathingScreen(): ReactNode {
   const { clock, cryptography } = useServices();
-  const logSession = useLogSession();
+  const startsAtOnce = useLocalSearchParams().start === 'now';
+  const logSession = useEffectEvent(useLogSession());
   const [choices, setChoices] = useDraft(usePhone().local, BREATHING_CHOICES);
-  const [session, setSession] = useState<ExerciseSession | null>(null);
+
+  function sessionFromNow(distressBefore: number | null): ExerciseSession {
+    return newSession({
+      id: cryptography.randomId(),
+      techniqueId: 'breathing',
+      kind: 'breathing',
+      startedAt: clock.now(),
+      distressBefore,
+    });
+  }
+
+  const [session, setSession] = useState(() => (startsAtOnce ? sessionFromNow(null) : null));
 
   useAnnouncement(session?.completed ? CLOSING : undefined);
 
-  function update(next: ExerciseSession): void {
-    setSession(next);
-    logSession(next);
-  }
-
-  function start(distressBefore: number | null): void {
-    update(
-      newSession({
-        id: cryptography.randomId(),
-        techniqueId: 'breathing',
-        kind: 'breathing',
-        startedAt: clock.now(),
-        distressBefore,
-      }),
-    );
-  }
+  useEffect(() => {
+    if (session !== null) logSession(session);
+  }, [session]);
 
   if (session === null) {
-    return <BreathingSetup choices={choices} onChange={setChoices} onStart={start} />;
+    return (
+      <BreathingSetup
+        choices={choices}
+        onChange={setChoices}
+        onStart={(distress) => setSession(sessionFromNow(distress))}
+      />
+    );
   }
 
   if (!session.completed) {
     return (
       <BreathingUnderway
-        pattern={choices.withoutHolds ? BREATH_WITHOUT_HOLDS : BOX_BREATH}
-        minutes={choices.minutes}
-        onFinish={() => update({ ...session, completed: true })}
+        // Another pattern starts again from its first breath.
+        key={String(choices.withoutHolds)}
+        choices={choices}
+        onChange={setChoices}
+        onFinish={() => setSession({ ...session, completed: true })}
       />
     );
   }
@@ -69,7 +71,7 @@ export function BreathingScreen(): ReactNode {
       />
       <DistressField
         value={session.distressAfter}
-        onChange={(distressAfter) => update({ ...session, distressAfter })}
+        onChange={(distressAfter) => setSession({ ...session, distressAfter })}
       />
     </Screen>
   );

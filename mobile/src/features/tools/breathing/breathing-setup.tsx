@@ -14,17 +14,17 @@ const LENGTHS = [1, 2, 4];
 const LENGTH_OPTIONS = LENGTHS.map((minutes) => ({ value: minutes, label: `${minutes} min` }));
 
 const choicesSchema = z.object({ minutes: z.literal(LENGTHS), withoutHolds: z.boolean() });
-type Choices = z.infer<typeof choicesSchema>;
+export type BreathingChoices = z.infer<typeof choicesSchema>;
 
-export const BREATHING_CHOICES: LocalValue<Choices> = {
+export const BREATHING_CHOICES: LocalValue<BreathingChoices> = {
   key: 'breathingChoices',
   schema: choicesSchema,
   fallback: { minutes: 2, withoutHolds: false },
 };
 
 interface Props {
-  choices: Choices;
-  onChange: (choices: Choices) => void;
+  choices: BreathingChoices;
+  onChange: (choices: BreathingChoices) => void;
   onStart: (distress: number | null) => void;
 }
 
@@ -38,7 +38,7 @@ export function BreathingSetup({ choices, onChange, onStart }: Props): ReactNode
     >
       <Intro
         title={EXERCISE_NAMES.breathing}
-        message="In for four, hold for four, out for four, hold for four. Keep it gentle, and stop if you get dizzy."
+        message="In for four, hold for four, out for four, hold for four."
       />
       <ChoiceChips
         label="For how long?"
