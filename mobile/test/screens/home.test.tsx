@@ -1,13 +1,24 @@
 import { DAY, HOUR } from '@predictions/core';
-import { aResolvedWorry, aWorry, NOW, several } from '@predictions/core/test/support/worries';
+import {
+  aDueWorry,
+  aResolvedWorry,
+  aWorry,
+  NOW,
+  several,
+} from '@predictions/core/test/support/worries';
 import { screen } from '@testing-library/react-native';
 
 import { happen, tap } from '../../../test/support/app/gestures';
 import { openApp } from '../../../test/support/app/open-app';
 
+test('an empty journal says that nothing is logged yet', async () => {
+  await openApp();
+
+  expect(screen.getByText('No worries logged yet')).toBeOnTheScreen();
+});
+
 test('the empty state leads to a first worry', async () => {
   const { pathname } = await openApp();
-  expect(screen.getByText('No worries logged yet')).toBeOnTheScreen();
 
   await tap('Log a worry');
 
@@ -43,6 +54,24 @@ test('worries are listed by deadline', async () => {
   const [first, second] = screen.getAllByText(/^A \w+ fear$/);
   expect(first).toHaveTextContent('A sooner fear');
   expect(second).toHaveTextContent('A later fear');
+});
+
+test('only the first due worry goes above the scores', async () => {
+  await openApp({
+    worries: [
+      aDueWorry({ text: 'A later fear', deadline: NOW - HOUR }),
+      aDueWorry({ text: 'A sooner fear', deadline: NOW - 2 * HOUR }),
+    ],
+  });
+
+  const shown = screen.getAllByText(/^A \w+ fear$|No results/).map((text) => text.props.children);
+  expect(shown).toEqual(['A sooner fear', 'No results yet', 'A later fear']);
+});
+
+test('with only a due worry, Home does not say that there is nothing to check', async () => {
+  await openApp({ worries: [aDueWorry()] });
+
+  expect(screen.queryByText('Nothing to check')).toBeNull();
 });
 
 test('a row turns "Ready to resolve" while the screen is open', async () => {

@@ -39,7 +39,7 @@ describe('the tree on Home', () => {
     await openApp({ worries: falseAlarms(7), records: sprouted });
 
     expect(
-      screen.getByRole('progressbar', { name: 'Growth towards a sapling', value: { now: 70 } }),
+      screen.getByRole('progressbar', { name: 'Growth toward a sapling', value: { now: 70 } }),
     ).toBeOnTheScreen();
   });
 
@@ -89,6 +89,11 @@ describe('a milestone', () => {
       { threshold: 5, seen: false },
       { threshold: 10, seen: true },
     ]);
+  });
+
+  test('that is the highest of several reached at once is the one that plays', async () => {
+    await openApp({ worries: falseAlarms(12) });
+
     expect(playingAnimations()).toMatchObject([{ name: 'sapling-growing' }]);
   });
 

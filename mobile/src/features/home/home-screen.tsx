@@ -1,6 +1,6 @@
-import { countOf, openWorries, scoreWorries, statusOf } from '@predictions/core';
+import { countResolved, openWorries, scoreWorries, statusOf, type Worry } from '@predictions/core';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { usePreferences, useWorries } from '../../shell/account';
 import { useDateFormat } from '../../shell/use-date-format';
@@ -28,9 +28,25 @@ export function HomeScreen(): ReactNode {
   const score = useMemo(() => scoreWorries(worries), [worries]);
   const open = useMemo(() => openWorries(worries), [worries]);
 
+  // One due worry goes above the scores, which can fill a small phone's screen by themselves.
+  const [first] = open;
+  const onTop = first && statusOf(first, now) === 'due' && !scoresHidden ? first : undefined;
+  const listed = useMemo(() => open.filter((worry) => worry !== onTop), [open, onTop]);
+
+  function renderWorry(worry: Worry): ReactElement {
+    return (
+      <WorryRow
+        worry={worry}
+        status={statusOf(worry, now)}
+        when={`By ${formatTime(worry.deadline)}`}
+      />
+    );
+  }
+
   const header = (
     <>
       <JournalNotices />
+      {onTop && renderWorry(onTop)}
       {!scoresHidden && (
         <Card>
           <ScoreSummary score={score} />
@@ -38,7 +54,8 @@ export function HomeScreen(): ReactNode {
           <TreeProgress falseAlarms={score?.falseAlarms ?? 0} />
         </Card>
       )}
-      <Text variant="heading">Your worries</Text>
+      {!onTop && <Text variant="heading">Your worries</Text>}
+      {onTop && listed.length > 0 && <Text variant="heading">Your other worries</Text>}
     </>
   );
 
@@ -51,7 +68,7 @@ export function HomeScreen(): ReactNode {
           <ListRow
             icon="albums-outline"
             title="History"
-            detail={countOf(score.resolved, 'resolved worry', 'resolved worries')}
+            detail={countResolved(score.resolved)}
             onPress={() => router.navigate('/history')}
           />
         </List>
@@ -64,15 +81,9 @@ export function HomeScreen(): ReactNode {
       <MilestoneCelebration />
       <ListScreen
         header={header}
-        items={open}
-        renderItem={(worry) => (
-          <WorryRow
-            worry={worry}
-            status={statusOf(worry, now)}
-            when={`By ${formatTime(worry.deadline)}`}
-          />
-        )}
-        empty={<NothingPending hasLoggedBefore={worries.length > 0} />}
+        items={listed}
+        renderItem={renderWorry}
+        empty={onTop ? <></> : <NothingPending hasLoggedBefore={worries.length > 0} />}
         after={after}
         footer={<HomeActions />}
       />

@@ -6,18 +6,26 @@ import { Column, Row, useIsCramped } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useSummarySize } from '../scores/use-summary-size';
 import { STAGES } from './stages';
 import { TreePicture } from './tree-picture';
 import { useRecordedMilestones } from './use-recorded-milestones';
 
+// The drawing has a margin of its own. Taking that back lines its disc up with the ring.
+const DRAWING_MARGIN = 8;
+
 export function TreeProgress({ falseAlarms }: { falseAlarms: number }): ReactNode {
   const { stage, next } = treeGrowth(falseAlarms, useRecordedMilestones());
+  const size = useSummarySize().ring + 2 * DRAWING_MARGIN;
   const isCramped = useIsCramped();
   const Layout = isCramped ? Column : Row;
 
   return (
     <Layout gap="lg">
-      <TreePicture stage={stage} style={styles.picture} />
+      <TreePicture
+        stage={stage}
+        style={{ width: size, height: size, marginHorizontal: -DRAWING_MARGIN }}
+      />
       <Column gap="xs" fill={!isCramped}>
         <FalseAlarmCount count={falseAlarms} />
         <Text variant="label" color="accent">
@@ -45,7 +53,7 @@ function DistanceToNext({ stage, remaining, fraction }: NextStage): ReactNode {
 
   return (
     <>
-      <ProgressBar label={`Growth towards ${phrase}`} fraction={fraction} />
+      <ProgressBar label={`Growth toward ${phrase}`} fraction={fraction} />
       <Text variant="caption" color="muted">
         {remaining} more to {phrase}
       </Text>
@@ -54,7 +62,5 @@ function DistanceToNext({ stage, remaining, fraction }: NextStage): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The drawing has a margin of its own. Taking that back lines its disc up with the ring.
-  picture: { width: 120, height: 120, marginHorizontal: -space.sm },
   count: { columnGap: space.sm, rowGap: 0 },
 });
