@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS, probabilityInWords, type Worry } from '@predictions/core';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDateFormat } from '../../shell/use-date-format';
 import { Card } from '../../ui/card';
@@ -10,10 +11,14 @@ import { Text } from '../../ui/text';
 import { CATEGORY_ICONS } from './categories';
 import { worryText } from './worry-text';
 
+// Past this length, large words would push what to do next off the screen.
+const LONG_TEXT = 140;
+
 /** A worry's locked prediction: its words, probability and deadline. */
 export function PredictionCard({ worry }: { worry: Worry }): ReactNode {
   const formatDate = useDateFormat('date');
   const formatTime = useDateFormat('dayAndTime');
+  const text = worryText(worry);
 
   return (
     <Card>
@@ -31,8 +36,12 @@ export function PredictionCard({ worry }: { worry: Worry }): ReactNode {
           </Text>
         </Row>
       </Row>
-      <Text variant="statement" color={worry.words ? 'text' : 'muted'}>
-        {worryText(worry)}
+      <Text
+        variant="statement"
+        color={worry.words ? 'text' : 'muted'}
+        style={text.length > LONG_TEXT && styles.long}
+      >
+        {text}
       </Text>
       <Divider />
       <Row gap="lg" accessible>
@@ -47,3 +56,5 @@ export function PredictionCard({ worry }: { worry: Worry }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ long: { fontSize: 16, lineHeight: 23 } });

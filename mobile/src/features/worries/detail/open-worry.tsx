@@ -23,7 +23,6 @@ import { Section } from '../../../ui/section';
 import { TextField } from '../../../ui/text-field';
 import { HelpOffer } from '../../help/help-offer';
 import { TrackRecord } from '../../insights/track-record';
-import { WorryExercises } from '../../tools/worry-exercises';
 import { PredictionCard } from '../prediction-card';
 import { DeleteWorryButton } from './delete-worry-button';
 import { noteDraft } from './note-draft';
@@ -70,7 +69,6 @@ export function OpenWorry({ worry, onResolved }: Props): ReactNode {
         <Countdown deadline={worry.deadline} now={now} />
         <TrackRecord worry={worry} />
         <ScenarioAnswers worry={worry} />
-        <WorryExercises worry={worry} />
         <DeleteWorryButton worry={worry} />
       </Screen>
     );
@@ -95,6 +93,7 @@ export function OpenWorry({ worry, onResolved }: Props): ReactNode {
       <TextField
         multiline
         label="Note (optional)"
+        hint="It is saved with your answer, so write it first."
         placeholder="What actually happened?"
         value={note}
         limit={MAX_NOTE_LENGTH}

@@ -28,7 +28,7 @@ export function WorryFormScreen({ title, intro, after, ...options }: Props): Rea
   const footer = (
     <>
       <Text variant="caption" color={hasProblems ? 'ready' : 'muted'} centered>
-        {hasProblems ? 'Not saved yet. Check the note above.' : 'Saving locks this prediction.'}
+        {hasProblems ? 'Not saved yet.' : 'Saving locks this prediction.'}
       </Text>
       <Button label="Save" onPress={submit} />
     </>
@@ -50,16 +50,17 @@ export function WorryFormScreen({ title, intro, after, ...options }: Props): Rea
         onChangeText={(text) => edit({ text })}
       />
       <HelpOffer texts={[draft.text]} />
+      {/* Above the category, which must be chosen, so that nobody saves without seeing it. */}
+      <ProbabilityField
+        value={draft.probability}
+        onChange={(probability) => edit({ probability })}
+      />
       <ChoiceChips
         label="What is it about?"
         options={CATEGORY_OPTIONS}
         value={draft.category}
         error={problems.category}
         onChange={(category) => edit({ category })}
-      />
-      <ProbabilityField
-        value={draft.probability}
-        onChange={(probability) => edit({ probability })}
       />
       <DeadlineField
         value={draft.deadline}
