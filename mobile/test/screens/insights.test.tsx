@@ -43,6 +43,35 @@ describe('after a worry is resolved on another screen', () => {
   });
 });
 
+describe('with many patterns', () => {
+  const worries = [...about('My boss', 4), ...about('The rent', 4), ...about('The exam', 3)];
+
+  test('only the strongest are listed at first', async () => {
+    await openApp({ worries, at: '/insights' });
+
+    expect(screen.getAllByText(/^“\w+”$/).map((text) => text.props.children)).toEqual([
+      '“boss”',
+      '“rent”',
+    ]);
+  });
+
+  test('the rest are a tap away', async () => {
+    await openApp({ worries, at: '/insights' });
+
+    await tap('Show 1 more');
+
+    expect(screen.getByText('“exam”')).toBeOnTheScreen();
+  });
+
+  test('a row after a hidden one opens its own pattern', async () => {
+    await openApp({ worries, at: '/insights' });
+
+    await tap('Work');
+
+    expect(screen.getByRole('heading', { name: 'Work' })).toBeOnTheScreen();
+  });
+});
+
 describe('a pattern', () => {
   const boss = about('My boss', 4);
   const rent = about('The rent', 4);

@@ -1,5 +1,5 @@
 import { DAY } from '@predictions/core';
-import { aResolvedWorry, NOW } from '@predictions/core/test/support/worries';
+import { aResolvedWorry, aWorry, NOW } from '@predictions/core/test/support/worries';
 import { screen } from '@testing-library/react-native';
 
 import { tap } from '../../../test/support/app/gestures';
@@ -15,6 +15,12 @@ test('a week with no worries is a quiet week', async () => {
   await openApp({ at: '/weekly' });
 
   expect(screen.getByText('A quiet week')).toBeOnTheScreen();
+});
+
+test('someone who began this week is told when the first report comes', async () => {
+  await openApp({ worries: [aWorry({ createdAt: NOW })], at: '/weekly' });
+
+  expect(screen.getByText('Your first report comes on Monday')).toBeOnTheScreen();
 });
 
 test('an earlier week is a tap away', async () => {

@@ -20,7 +20,9 @@ export function BandsFinding({ insights }: { insights: Insights }): ReactNode {
 
   return (
     <Finding
-      title={surestBand?.from ? `When you feel ${surestBand.from}% sure` : 'How sure you felt'}
+      title={
+        surestBand?.to === 100 ? `When you feel ${surestBand.from}% sure` : 'How sure you felt'
+      }
       sentence={bandSentence(surestBand)}
       basis="A worry that partly happened counts as half."
     >

@@ -14,12 +14,13 @@ import { Measure } from './measure';
 
 export function CameTrueFinding({ cameTrue }: { cameTrue: CameTrue }): ReactNode {
   const { total, rated, counts } = cameTrue;
+  const answered = rated === total ? countWorries(total) : `${rated} of the ${countWorries(total)}`;
 
   return (
     <Finding
       title="When it did happen"
       sentence={cameTrueSentence(cameTrue)}
-      basis={`You answered this for ${rated} of the ${countWorries(total)} that wholly or partly came true.`}
+      basis={`From ${answered} that wholly or partly came true.`}
     >
       {COMPARISONS.map((comparison) => (
         <Column key={comparison} gap="xs" accessible>

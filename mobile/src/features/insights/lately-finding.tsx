@@ -18,7 +18,7 @@ export function LatelyFinding({ lately }: { lately: Lately }): ReactNode {
       basis={`Your average prediction was ${before} earlier, and ${now} lately.`}
     >
       <Row align="flex-start">
-        <Side name={`Earlier ${earlier.resolved}`} score={earlier} />
+        <Side name={`First ${earlier.resolved}`} score={earlier} />
         <Side name={`Last ${recent.resolved}`} score={recent} />
       </Row>
     </Finding>

@@ -16,8 +16,7 @@ interface Props {
 
 export function WeekPicker({ week, weeksAgo, hasEarlier, onChange }: Props): ReactNode {
   const formatDay = useDateFormat('day');
-  const formatDate = useDateFormat('date');
-  const dates = `${formatDay(week.start)} to ${formatDate(week.end - 1)}`;
+  const dates = `${formatDay(week.start)} to ${formatDay(week.end - 1)}`;
 
   useAnnouncement(dates);
 

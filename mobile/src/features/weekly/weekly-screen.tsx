@@ -3,10 +3,13 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useJournalInView } from '../insights/use-journal-in-view';
 import { WeekFindings } from './week-findings';
 import { WeekPicker } from './week-picker';
+
+const TITLE = 'Weekly report';
 
 export function WeeklyScreen(): ReactNode {
   const { worries, now, zone } = useJournalInView();
@@ -15,6 +18,21 @@ export function WeeklyScreen(): ReactNode {
     () => weeklyReport(worries, earlierWeek(weeksAgo, now, zone), zone),
     [worries, weeksAgo, now, zone],
   );
+
+  const isFirstWeek =
+    worries.length > 0 && worries.every(({ createdAt }) => createdAt >= report.week.end);
+
+  if (isFirstWeek && weeksAgo === 1) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="calendar-outline"
+          title="Your first report comes on Monday"
+          message="It looks back at the week: when you worried most, and how things turned out."
+        />
+      </Screen>
+    );
+  }
 
   const shareButton = (
     <Button
@@ -25,7 +43,7 @@ export function WeeklyScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Weekly report" footer={report.score && shareButton}>
+    <Screen title={TITLE} footer={report.score && shareButton}>
       <WeekPicker
         week={report.week}
         weeksAgo={weeksAgo}
