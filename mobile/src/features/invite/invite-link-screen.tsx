@@ -1,8 +1,9 @@
 import { readInviteCode } from '@predictions/core';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
 import type { Phone } from '../../data/phone';
+import { goBack } from '../../shell/go-back';
 import { usePhone } from '../../shell/phone';
 import { useSave } from '../../shell/use-save';
 import { showToast } from '../../ui/toast';
@@ -18,7 +19,7 @@ export function InviteLinkScreen(): ReactNode {
   useFocusEffect(
     useCallback(() => {
       save(() => receive(phone, code));
-      leave(phone);
+      goBack();
     }, [save, phone, code]),
   );
 
@@ -36,10 +37,4 @@ function receive(phone: Phone, code: string | null): void {
     const isOwn = account.local.get(INVITATIONS)?.code === code;
     showToast(INVITE_MESSAGES[isOwn ? 'own_code' : 'existing_account']);
   }
-}
-
-/** A link that starts the app has no screen under it, and Home exists only for someone signed in. */
-function leave(phone: Phone): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(phone.state.getState().account ? '/' : '/onboarding');
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../shell/services';
 import { Button } from '../../ui/button';
-import { EmptyState, Loading } from '../../ui/empty-state';
 import { Intro } from '../../ui/intro';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
+import { WaitingForServer } from '../settings/waiting-for-server';
 import { InviteCodeCard } from './invite-code-card';
 import { InviteCounts } from './invite-counts';
 import { useInvitations } from './use-invitations';
@@ -21,7 +21,7 @@ export function InviteScreen(): ReactNode {
   if (invitations === null) {
     return (
       <Screen title={TITLE}>
-        {hasFailed ? <NoCodeYet /> : <Loading message="Getting your code" />}
+        <WaitingForServer hasFailed={hasFailed} />
       </Screen>
     );
   }
@@ -57,16 +57,6 @@ export function InviteScreen(): ReactNode {
         />
       )}
     </Screen>
-  );
-}
-
-function NoCodeYet(): ReactNode {
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Your code hasn't arrived"
-      message="We can't reach our server just now. Check your connection, and it will appear here."
-    />
   );
 }
 

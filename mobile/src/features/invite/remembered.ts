@@ -10,7 +10,7 @@ export const RECEIVED_CODE: LocalValue<string | null> = {
   fallback: null,
 };
 
-/** On the phone. Play keeps giving the same referrer, and it is good for only the first sign-up. */
+/** In the installation. Play keeps giving the same referrer, which is good for only one sign-up. */
 export const HAS_READ_REFERRER: LocalValue<boolean> = {
   key: 'invite.has-read-referrer',
   schema: z.boolean(),

@@ -1,11 +1,10 @@
 import { type Invitations, invitationsSchema, type SentInvitations } from '@predictions/core';
-import { useEffect, useMemo, useState } from 'react';
 
 import type { Account } from '../../data/account';
-import { createScheduler } from '../../data/sync/scheduler';
 import { useAccount } from '../../shell/account';
 import { useServices } from '../../shell/services';
 import { useLocalValue } from '../../shell/use-local-value';
+import { useServerRefresh } from '../settings/use-server-refresh';
 import { INVITATIONS, UNCOUNTED_SHARES } from './remembered';
 
 interface LiveInvitations {
@@ -15,37 +14,15 @@ interface LiveInvitations {
   countShare(): void;
 }
 
-/** Keeps asking the server, with growing pauses, until it answers. */
 export function useInvitations(): LiveInvitations {
-  const services = useServices();
-  const account = useAccount();
-  const invitations = useLocalValue(account.local, INVITATIONS);
-  const [hasFailed, setHasFailed] = useState(!services.network.isOnline());
-
-  const scheduler = useMemo(
-    () =>
-      createScheduler(services, async () => {
-        try {
-          await refresh(account);
-          setHasFailed(false);
-        } catch (error) {
-          setHasFailed(true);
-          throw error;
-        }
-      }),
-    [services, account],
-  );
-
-  useEffect(() => {
-    scheduler.start();
-    return scheduler.stop;
-  }, [scheduler]);
+  const { cryptography } = useServices();
+  const { local } = useAccount();
+  const invitations = useLocalValue(local, INVITATIONS);
+  const { hasFailed, refreshAgain } = useServerRefresh(refresh);
 
   function countShare(): void {
-    const { local } = account;
-
-    local.set(UNCOUNTED_SHARES, [...local.get(UNCOUNTED_SHARES), services.cryptography.randomId()]);
-    scheduler.nudge();
+    local.set(UNCOUNTED_SHARES, [...local.get(UNCOUNTED_SHARES), cryptography.randomId()]);
+    refreshAgain();
   }
 
   return { invitations, hasFailed, countShare };

@@ -8,7 +8,7 @@ export function WeeklyEmailRow(): ReactNode {
     <ListRow
       icon="mail-outline"
       title="Weekly email"
-      detail="Choose whether your report comes by email on Mondays."
+      detail="Get your report on Mondays"
       onPress={() => router.navigate('/settings/weekly-email')}
     />
   );

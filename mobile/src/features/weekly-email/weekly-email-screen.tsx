@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import { EmptyState, Loading } from '../../ui/empty-state';
+import { useAccount } from '../../shell/account';
+import { useLocalValue } from '../../shell/use-local-value';
 import { Screen, ScreenFrame } from '../../ui/screen';
+import { useServerRefresh } from '../settings/use-server-refresh';
+import { WaitingForServer } from '../settings/waiting-for-server';
 import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { Subscribed } from './subscribed';
-import { useWeeklyEmail } from './use-weekly-email';
+import { KNOWN_WEEKLY_EMAIL, refresh } from './weekly-email';
 
 export function WeeklyEmailScreen(): ReactNode {
   return (
@@ -16,12 +19,17 @@ export function WeeklyEmailScreen(): ReactNode {
 }
 
 function CurrentStep(): ReactNode {
-  const { weeklyEmail, hasFailed } = useWeeklyEmail();
+  const weeklyEmail = useLocalValue(useAccount().local, KNOWN_WEEKLY_EMAIL);
+  const { hasFailed } = useServerRefresh(refresh);
   const [step, setStep] = useState<'status' | 'address' | 'code'>('status');
   const [typedAddress, setTypedAddress] = useState('');
 
   if (weeklyEmail === null) {
-    return <Screen>{hasFailed ? <NoConnection /> : <Loading message="One moment" />}</Screen>;
+    return (
+      <Screen>
+        <WaitingForServer hasFailed={hasFailed} />
+      </Screen>
+    );
   }
 
   if (step === 'code') {
@@ -40,15 +48,5 @@ function CurrentStep(): ReactNode {
 
   return (
     <AddressStep address={typedAddress} onChange={setTypedAddress} onSent={() => setStep('code')} />
-  );
-}
-
-function NoConnection(): ReactNode {
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="This needs a connection"
-      message="We can't reach our server just now. This page will open as soon as we can."
-    />
   );
 }

@@ -105,13 +105,16 @@ test('a link opened by someone who has an account says that codes are for new on
   expect(await screen.findByText(/Invite codes are for new accounts/)).toBeOnTheScreen();
 });
 
-test('a used code is not offered to the next person who signs in', async () => {
-  const installReferrer = { read: async () => 'invite=ACDE3479' };
-  const app = await openFreshInstall({ services: { installReferrer } });
-  await signUp();
+test.each(['signOut', 'deleteAccount'])(
+  'after %s, a used code is not offered again',
+  async (leave) => {
+    const installReferrer = { read: async () => 'invite=ACDE3479' };
+    const app = await openFreshInstall({ services: { installReferrer } });
+    await signUp();
 
-  await happen(() => app.phone.signOut());
-  await tap('I already have an account');
+    await happen(() => app.phone[leave]());
+    await tap('I already have an account');
 
-  expect(await screen.findByLabelText(FIELD)).toHaveDisplayValue('');
-});
+    expect(await screen.findByLabelText(FIELD)).toHaveDisplayValue('');
+  },
+);

@@ -33,7 +33,7 @@ test('a share made offline is counted on reconnecting', async () => {
 
 test('a code that could not be fetched appears on reconnecting', async () => {
   const { network } = await openApp({ at: '/invite', online: false });
-  await screen.findByText("Your code hasn't arrived");
+  await screen.findByText('This needs a connection');
 
   await happen(() => network.setOnline(true));
 
