@@ -26,6 +26,26 @@ export function SignInButtons({ inviteCode }: { inviteCode?: string }): ReactNod
     setHasFailed(result === 'failed');
   }
 
+  function buttonFor(provider: IdentityProvider): ReactNode {
+    const SystemButton = auth.systemButtons[provider];
+    const onPress = (): void => void signIn(provider);
+    const isBusy = busyWith === provider;
+
+    // The system's button can show neither that it is busy nor that it is disabled.
+    if (SystemButton && busyWith === null) return <SystemButton key={provider} onPress={onPress} />;
+
+    return (
+      <Button
+        key={provider}
+        kind="ink"
+        {...BUTTONS[provider]}
+        busy={isBusy}
+        disabled={busyWith !== null}
+        onPress={onPress}
+      />
+    );
+  }
+
   return (
     <>
       {hasFailed && (
@@ -35,16 +55,7 @@ export function SignInButtons({ inviteCode }: { inviteCode?: string }): ReactNod
           message="Nothing you wrote was lost. Please try again."
         />
       )}
-      {auth.providers.map((provider) => (
-        <Button
-          key={provider}
-          kind="ink"
-          {...BUTTONS[provider]}
-          busy={busyWith === provider}
-          disabled={busyWith !== null}
-          onPress={() => void signIn(provider)}
-        />
-      ))}
+      {auth.providers.map(buttonFor)}
     </>
   );
 }
