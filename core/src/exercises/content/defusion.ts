@@ -53,5 +53,5 @@ export const DEFUSION: Exercise = {
     },
   ],
   examples: THOUGHT_EXAMPLES,
-  closing: 'The words “I notice that I’m having the thought” work anywhere, with no phone needed.',
+  closing: "The words “I notice that I'm having the thought” work anywhere, with no phone needed.",
 };

@@ -1,4 +1,4 @@
-import { countOf, createWorrySearch, NO_FILTER, resolvedWorries } from '@predictions/core';
+import { countWorries, createWorrySearch, NO_FILTER, resolvedWorries } from '@predictions/core';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { useWorries } from '../../shell/account';
@@ -35,11 +35,7 @@ export function HistoryScreen(): ReactNode {
     <ListScreen
       title="History"
       header={
-        <HistoryFilters
-          filter={filter}
-          onChange={setFilter}
-          summary={countOf(found.length, 'worry', 'worries')}
-        />
+        <HistoryFilters filter={filter} onChange={setFilter} summary={countWorries(found.length)} />
       }
       items={found}
       renderItem={(worry) => (

@@ -2,6 +2,7 @@ import { ANXIETY_TYPE_LABELS, ANXIETY_TYPES, type AnxietyType } from '@predictio
 import type { ReactNode } from 'react';
 
 import { ChoiceRow, List } from '../../ui/list';
+import { Section } from '../../ui/section';
 
 const DESCRIPTIONS: Record<AnxietyType, string> = {
   generalized: 'On edge about many things',
@@ -25,17 +26,19 @@ export function AnxietyTypeList({ chosen, onChange }: Props): ReactNode {
   }
 
   return (
-    <List>
-      {ANXIETY_TYPES.map((type) => (
-        <ChoiceRow
-          key={type}
-          role="checkbox"
-          title={ANXIETY_TYPE_LABELS[type]}
-          detail={DESCRIPTIONS[type]}
-          chosen={chosen.includes(type)}
-          onPress={() => toggle(type)}
-        />
-      ))}
-    </List>
+    <Section title="What sounds like you?" detail="Choose any. We'll fit the exercises to them.">
+      <List>
+        {ANXIETY_TYPES.map((type) => (
+          <ChoiceRow
+            key={type}
+            role="checkbox"
+            title={ANXIETY_TYPE_LABELS[type]}
+            detail={DESCRIPTIONS[type]}
+            chosen={chosen.includes(type)}
+            onPress={() => toggle(type)}
+          />
+        ))}
+      </List>
+    </Section>
   );
 }

@@ -19,7 +19,10 @@ export function FirstWorryScreen(): ReactNode {
     <WorryFormScreen
       title="Step 2 of 3"
       intro={
-        <Intro title="Start with one worry" message="A small one is fine. Only you can read it." />
+        <Intro
+          title="Start with one worry"
+          message="A small one is fine. Only you can read your words."
+        />
       }
       after={<Button kind="quiet" label="Nothing comes to mind" onPress={goOn} />}
       local={local}

@@ -6,7 +6,6 @@ import { useDraft } from '../../shell/use-local-value';
 import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
 import { CHOSEN_ANXIETY_TYPES } from './answers';
 import { AnxietyTypeList } from './anxiety-type-list';
 
@@ -31,9 +30,7 @@ export function WelcomeScreen(): ReactNode {
         title="Put your fears to the test"
         message="Write down what you fear, then see what really happens."
       />
-      <Section title="What sounds like you?" detail="Choose any. We'll fit the exercises to them.">
-        <AnxietyTypeList chosen={chosen} onChange={setChosen} />
-      </Section>
+      <AnxietyTypeList chosen={chosen} onChange={setChosen} />
     </Screen>
   );
 }

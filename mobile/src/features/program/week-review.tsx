@@ -1,6 +1,7 @@
 import {
   type Category,
   countOf,
+  countWorries,
   EXERCISE_NAMES,
   headlineSentence,
   programWeek,
@@ -39,7 +40,7 @@ export function WeekReview({ category }: { category: Category | null }): ReactNo
           {week.worriesLogged > 0 && (
             <ListRow
               icon="create-outline"
-              title={`${countOf(week.worriesLogged, 'worry', 'worries')} written down`}
+              title={`${countWorries(week.worriesLogged)} written down`}
             />
           )}
           {week.score && (

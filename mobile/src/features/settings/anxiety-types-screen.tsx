@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { usePreferences } from '../../shell/account';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
 import { AnxietyTypeList } from '../onboarding/anxiety-type-list';
 import { useSetPreferences } from './use-set-preferences';
 
@@ -12,12 +11,10 @@ export function AnxietyTypesScreen(): ReactNode {
 
   return (
     <Screen title="Anxiety types">
-      <Section title="What sounds like you?" detail="Choose any. We'll fit the exercises to them.">
-        <AnxietyTypeList
-          chosen={anxietyTypes}
-          onChange={(chosen) => setPreferences({ anxietyTypes: chosen })}
-        />
-      </Section>
+      <AnxietyTypeList
+        chosen={anxietyTypes}
+        onChange={(chosen) => setPreferences({ anxietyTypes: chosen })}
+      />
     </Screen>
   );
 }

@@ -28,12 +28,17 @@ test('wording that arrives does not change the text under the reader', async () 
 });
 
 test('the keyword is filled into the wording on the phone', async () => {
-  const app = await openDayFourUntilWorded();
+  await openDayFourUntilWorded();
 
   await tap(OFFER);
 
   expect(screen.getByText(REWORDED)).toBeOnTheScreen();
   expect(screen.getByText(/The word “boss”/)).toBeOnTheScreen();
+});
+
+test('the keyword is never sent', async () => {
+  const app = await openDayFourUntilWorded();
+
   expect(app.requests.find(({ path }) => path === '/chat').body).not.toContain('boss');
 });
 
