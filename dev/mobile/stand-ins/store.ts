@@ -15,6 +15,8 @@ export interface StandInStore extends Store {
   answerWith(answer: PaymentAnswer): void;
   /** Makes a purchase with no sheet, as when a deferred one is approved. */
   completePurchase(productId?: ProductId): StorePurchase;
+  /** Lists the next period of a subscription, as the App Store does. */
+  renew(purchase: StorePurchase): void;
 }
 
 /** Sells at once and for nothing. The dev server believes its receipts. */
@@ -37,9 +39,14 @@ export function createStandInStore({
 
   function completePurchase(productId: ProductId = 'predictions.annual'): StorePurchase {
     const status = owned.length === 0 ? 'trial' : 'active';
+    const receipt = `${productId} ${status} ${Math.random()}`;
+
+    return announce({ productId, receipt, isRenewal: false });
+  }
+
+  function announce(details: Omit<StorePurchase, 'purchasedAt' | 'finish'>): StorePurchase {
     const purchase: StorePurchase = {
-      productId,
-      receipt: `${productId} ${status} ${Math.random()}`,
+      ...details,
       purchasedAt: clock.now(),
       finish() {
         unfinished.delete(purchase);
@@ -56,6 +63,7 @@ export function createStandInStore({
   return {
     id: 'apple',
     completePurchase,
+    renew: ({ productId, receipt }) => void announce({ productId, receipt, isRenewal: true }),
     answerWith(answer) {
       paymentAnswer = answer;
     },

@@ -8,6 +8,8 @@ export interface StorePurchase {
   productId: ProductId;
   receipt: string;
   purchasedAt: number;
+  /** The App Store lists each renewal as a purchase of its own. Google Play does not. */
+  isRenewal: boolean;
   /** Until this is called, the store keeps listing the purchase as unfinished. */
   finish(): Promise<void>;
 }
@@ -116,7 +118,10 @@ function paidFor(purchases: iap.Purchase[]): StorePurchase[] {
     if (purchaseState !== 'purchased' || !receipt || !isProductId(productId)) return [];
 
     const finish = (): Promise<void> => iap.finishTransaction({ purchase });
-    return { productId, receipt, purchasedAt: Math.round(transactionDate), finish };
+    const isRenewal =
+      'transactionReasonIOS' in purchase && purchase.transactionReasonIOS === 'RENEWAL';
+
+    return { productId, receipt, purchasedAt: Math.round(transactionDate), isRenewal, finish };
   });
 }
 

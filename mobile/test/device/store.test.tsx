@@ -124,3 +124,12 @@ test('a finished purchase can be restored', async () => {
 
   expect(await store.restore()).toMatchObject([{ receipt: 'receipt' }]);
 });
+
+test.each([
+  ['RENEWAL', true],
+  ['PURCHASE', false],
+])("the App Store's reason %s makes isRenewal %s", async (transactionReasonIOS, isRenewal) => {
+  native.getAvailableItems = async () => [{ ...PURCHASE, transactionReasonIOS }];
+
+  expect(await store.restore()).toMatchObject([{ isRenewal }]);
+});

@@ -17,7 +17,7 @@ const SNAPSHOT = {
     { at: TOMORROW, category: 'health' },
   ],
 };
-const SUMMARY = ['Reality gap', '+42', 'from 10 resolved', '2 pending'];
+const SUMMARY = ['Reality gap', '+42', 'points, from 10 resolved', '2 pending'];
 
 /** As the extension does: the layout's text, with nothing in scope but Expo UI and JSX. */
 function runIosLayout(props, environment) {
