@@ -18,6 +18,7 @@ export function createStandInAuth(
 
   return {
     providers,
+    systemButtons: {},
     chooseUser(name) {
       user = name;
     },

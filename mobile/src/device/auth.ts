@@ -1,11 +1,14 @@
 import type { IdentityProvider } from '@predictions/core';
 import { signInAsync } from 'expo-apple-authentication';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import {
   GoogleOneTapSignIn,
   isCancelledResponse,
   isSuccessResponse,
 } from 'react-native-nitro-google-signin';
+
+import { AppleButton } from './apple-button';
 
 export interface PlatformIdentity {
   /** The platform's lasting id for this person. */
@@ -17,6 +20,8 @@ export interface PlatformIdentity {
 export interface AuthProvider {
   /** The ways to sign in that this phone offers. */
   providers: IdentityProvider[];
+  /** For the providers whose button the system draws. */
+  systemButtons: Partial<Record<IdentityProvider, ComponentType<{ onPress: () => void }>>>;
   /** Shows the platform's sheet. Null when the person closes it. `nonce` goes into the token. */
   signIn(provider: IdentityProvider, nonce: string): Promise<PlatformIdentity | null>;
 }
@@ -29,6 +34,7 @@ interface GoogleClientIds {
 export function createAuth(google: GoogleClientIds): AuthProvider {
   return {
     providers: Platform.OS === 'ios' ? ['apple', 'google'] : ['google'],
+    systemButtons: { apple: AppleButton },
     signIn: (provider, nonce) =>
       provider === 'apple' ? signInWithApple(nonce) : signInWithGoogle(google, nonce),
   };

@@ -3,10 +3,18 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { type ColorName, radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
+import {
+  BUTTON_HEIGHT,
+  type ColorName,
+  radius,
+  space,
+  themedStyles,
+  TOUCH_TARGET,
+  useColors,
+} from './theme';
 import { Touchable } from './touchable';
 
-/** "ink" is the plain black or white that Apple asks of a sign-in button. */
+/** "ink" is plain black or white, to match Apple's sign-in button. */
 type Kind = 'primary' | 'secondary' | 'quiet' | 'destructive' | 'ink';
 
 const LABEL_COLORS: Record<Kind, ColorName> = {
@@ -84,7 +92,7 @@ export function IconButton({
 
 const useStyles = themedStyles((colors) => ({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

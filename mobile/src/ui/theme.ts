@@ -52,6 +52,7 @@ export const radius = { field: 14, card: 20, pill: 28 };
 export const GUTTER = 20;
 /** The smallest thing that a thumb can hit. */
 export const TOUCH_TARGET = 44;
+export const BUTTON_HEIGHT = 52;
 export const PRESSED_OPACITY = 0.6;
 export const SERIF = 'Literata_500Medium';
 
