@@ -9,12 +9,19 @@ beforeAll(() =>
 );
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  function shippedFiles() {
+  function read(extension) {
     const folder = `mobile/dist/_expo/static/js/${platform}`;
-    const sourceMap = readdirSync(folder).find((name) => name.endsWith('.map'));
+    const file = readdirSync(folder).find((name) => name.endsWith(extension));
 
-    return JSON.parse(readFileSync(`${folder}/${sourceMap}`, 'utf8')).sources;
+    return readFileSync(`${folder}/${file}`);
   }
+
+  const sourceMap = () => JSON.parse(read('.map'));
+  const shippedFiles = () => sourceMap().sources;
+
+  test('carries the id by which Sentry finds its source map', () => {
+    expect(read('.hbc').includes(`sentry-dbid-${sourceMap().debugId}`)).toBe(true);
+  });
 
   test('holds the real services', () => {
     expect(shippedFiles()).toContain('/mobile/src/device/real-services.ts');
