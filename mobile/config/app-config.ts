@@ -2,15 +2,27 @@ import { INVITE_PATH } from '@predictions/core';
 import type { ExpoConfig } from 'expo/config';
 
 import type { Config } from '../src/device/config';
+import {
+  withDarkPrimary,
+  withoutSentryFreezeReports,
+  withPrimaryAsAccent,
+} from './android-plugins';
 import type { ReleaseSettings } from './release-settings';
 import { reminderPlugins } from './reminder-plugins';
 
 const ACCENT = '#2F6B4F';
+const DARK_ACCENT = '#86C9A3';
 const LIGHT_BACKGROUND = '#F7F4ED';
 const DARK_BACKGROUND = '#121814';
 
 /** `assets` is the path to mobile/assets from the project that is being built. */
 export function appConfig(settings: ReleaseSettings, assets: string): ExpoConfig {
+  const tinted = withDarkPrimary(withPrimaryAsAccent(baseConfig(settings, assets)), DARK_ACCENT);
+
+  return withoutSentryFreezeReports(tinted);
+}
+
+function baseConfig(settings: ReleaseSettings, assets: string): ExpoConfig {
   const runtimeConfig: Config = {
     serverUrl: settings.SERVER_URL,
     termsUrl: settings.TERMS_URL,

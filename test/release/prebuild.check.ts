@@ -7,6 +7,7 @@ import { expo } from './expo';
 // Prebuild edits the project that it runs in, so it gets a copy.
 const PROJECT = 'dist/prebuild';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const ANDROID_RESOURCES = 'android/app/src/main/res';
 const APP_ENTITLEMENTS = 'ios/Predictions/Predictions.entitlements';
 const WIDGET_TARGET = 'ios/ExpoWidgetsTarget';
 const XCODE_PROJECT = 'ios/Predictions.xcodeproj/project.pbxproj';
@@ -28,6 +29,21 @@ test.each([
   ['a reason for Face ID', 'ios/Predictions/Info.plist', 'Face ID unlocks your journal.'],
   ['invite links on Android', ANDROID_MANIFEST, 'android:host="predictions.example.com"'],
   ['Android backups switched off', ANDROID_MANIFEST, 'android:allowBackup="false"'],
+  [
+    "Sentry's own freeze reports switched off",
+    ANDROID_MANIFEST,
+    '"io.sentry.anr.enable" android:value="false"',
+  ],
+  [
+    "an accent for Android's dialogs",
+    `${ANDROID_RESOURCES}/values/styles.xml`,
+    '"colorAccent">@color/colorPrimary<',
+  ],
+  [
+    'a lighter accent for the dark',
+    `${ANDROID_RESOURCES}/values-night/colors.xml`,
+    '"colorPrimary">#86C9A3<',
+  ],
 ])('the native projects have %s', (_, file, text) => {
   expect(read(file)).toContain(text);
 });
@@ -67,7 +83,7 @@ describe.each(['SmallWidget', 'MediumWidget'])("Android's %s", (name) => {
   });
 
   test('is redrawn every half hour', () => {
-    const provider = `android/app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`;
+    const provider = `${ANDROID_RESOURCES}/xml/widgetprovider_${name.toLowerCase()}.xml`;
 
     expect(read(provider)).toContain('android:updatePeriodMillis="1800000"');
   });
