@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Footer, useBottomInset } from './footer';
 import { GUTTER, space, themedStyles } from './theme';
+import { RevealErrorContext, useErrorScrolling } from './use-error-scrolling';
 
 interface FrameProps {
   /** The stack header's title. A tab's title is set with the tabs. */
@@ -34,19 +38,26 @@ export function Screen({ title, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const { revealError, scrollProps } = useErrorScrolling(scrollView, content);
 
   return (
     <ScreenFrame title={title}>
       <KeyboardAwareScrollView
+        ref={scrollView}
         bottomOffset={footerHeight + space.xxl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={[
-          styles.content,
-          !footer && { paddingBottom: space.xl + bottomInset },
-        ]}
+        contentContainerStyle={styles.grow}
+        {...scrollProps}
       >
-        {children}
+        <View
+          ref={content}
+          style={[styles.content, !footer && { paddingBottom: space.xl + bottomInset }]}
+        >
+          <RevealErrorContext value={revealError}>{children}</RevealErrorContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -59,6 +70,7 @@ export function Screen({ title, footer, children }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
+  grow: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: space.xl,
