@@ -30,6 +30,8 @@ function JournalTabs(): ReactNode {
         headerTitleContainerStyle: styles.titleContainer,
         headerRight: () => <HelpAndSettingsButtons />,
         headerRightContainerStyle: styles.buttons,
+        // The bar keeps its height at every text size.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: styles.tabBar,
       }}

@@ -1,6 +1,6 @@
 import { textLength } from '@predictions/core';
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldError } from './field-error';
 import { Column } from './layout';
@@ -25,7 +25,8 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.muted}
-      cursorColor={colors.accent}
+      // Android takes this from its theme. Given a colour, it would paint a selection solid.
+      selectionColor={Platform.select({ ios: colors.accent })}
       // Keeps private words away from Android's autofill service.
       autoComplete="off"
       style={[styles.input, style]}
@@ -47,7 +48,8 @@ export function TextField({ hint, error, limit, style, ...input }: Props): React
 
   return (
     <Column gap="sm">
-      <Text variant="label" aria-hidden>
+      {/* VoiceOver reads the label with the box. TalkBack drops it once the box has text. */}
+      <Text variant="label" aria-hidden={Platform.OS === 'ios'}>
         {input.label}
       </Text>
       {hint !== undefined && (
