@@ -22,16 +22,18 @@ import { region } from './region';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 import { holdSplashScreen } from './splash-screen';
-import { storage } from './storage';
+import { createStorage } from './storage';
 import { viewCapture } from './view-capture';
 import { createWidgets } from './widgets/create-widgets';
 import { store } from './store';
 
 export function createRealServices(config: Config): Services {
+  const monitoring = startMonitoring(config.sentryDsn);
+
   return {
     config,
     serverUrl: config.serverUrl,
-    monitoring: startMonitoring(config.sentryDsn),
+    monitoring,
     auth: createAuth(config.google),
     biometrics,
     clipboard,
@@ -53,7 +55,7 @@ export function createRealServices(config: Config): Services {
     secureStore,
     shareSheet,
     splashScreen: holdSplashScreen(),
-    storage,
+    storage: createStorage(monitoring),
     viewCapture,
     widgets: createWidgets(clock),
     store,

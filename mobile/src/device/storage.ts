@@ -1,4 +1,8 @@
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
+
+import type { Monitoring } from './monitoring';
+
+const LARGEST_PAGE_BYTES = 16_384;
 
 /** An encrypted file of named strings. */
 export interface StorageFile {
@@ -19,18 +23,34 @@ export interface Storage {
   open(name: string, encryptionKey: string): StorageFile;
 }
 
-export const storage: Storage = {
-  open(name, encryptionKey) {
-    const file = createMMKV({ id: name, encryptionKey, encryptionType: 'AES-256' });
+export function createStorage(monitoring: Monitoring): Storage {
+  // Not deleteMMKV: it frees the native object, which the library's own AppState listeners go on
+  // calling.
+  function erase(file: MMKV): void {
+    file.clearAll();
 
-    return {
-      keys: () => file.getAllKeys(),
-      get: (key) => file.getString(key),
-      set: (key, value) => file.set(key, value),
-      remove: (key) => file.remove(key),
-      // Not deleteMMKV: it frees the native object, which the library's own AppState listeners
-      // go on calling.
-      erase: () => file.clearAll(),
-    };
-  },
-};
+    try {
+      // Clearing cuts the file to one page, and leaves that page's bytes as they were.
+      file.set('blank', ' '.repeat(LARGEST_PAGE_BYTES));
+    } catch (error) {
+      // A full disk must not stop a deletion.
+      monitoring.report(error);
+    }
+
+    file.clearAll();
+  }
+
+  return {
+    open(name, encryptionKey) {
+      const file = createMMKV({ id: name, encryptionKey, encryptionType: 'AES-256' });
+
+      return {
+        keys: () => file.getAllKeys(),
+        get: (key) => file.getString(key),
+        set: (key, value) => file.set(key, value),
+        remove: (key) => file.remove(key),
+        erase: () => erase(file),
+      };
+    },
+  };
+}
