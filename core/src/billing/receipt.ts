@@ -8,6 +8,9 @@ const MAX_RECEIPT_LENGTH = 32_768;
 export const purchaseRequestSchema = z.object({
   store: storeIdSchema,
   /** Apple's signed transaction, or Google's purchase token. */
-  receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
+  receipt: z
+    .string()
+    .max(MAX_RECEIPT_LENGTH)
+    .regex(/^[ -~]+$/, 'Must be printable ASCII.'),
 });
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;

@@ -6,7 +6,7 @@ import { Text } from '../../ui/text';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'create-outline', text: 'See how your worries turn out' },
-  { icon: 'compass-outline', text: 'Exercises and a 7-day program' },
+  { icon: 'compass-outline', text: 'Exercises, a seven-day program' },
   { icon: 'chatbubble-outline', text: 'An AI companion to talk it through' },
   { icon: 'eye-off-outline', text: 'No ads, no tracking, no data sold' },
 ];

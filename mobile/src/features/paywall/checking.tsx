@@ -1,19 +1,17 @@
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '../../shell/account';
-import { useLocalValue } from '../../shell/use-local-value';
 import { Loading } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useBilling } from './billing-provider';
-import { KNOWN_ENTITLEMENT } from './remembered';
+import { useKnownEntitlement } from './use-subscription';
 
 /**
  * Whether a lock would be only this phone's guess, which the server may yet correct. That is so on
  * a new phone, and on one that has not heard of the latest renewal.
  */
 export function useIsLockInDoubt(): boolean {
-  const status = useLocalValue(useAccount().local, KNOWN_ENTITLEMENT)?.entitlement.status;
+  const status = useKnownEntitlement()?.status;
   const { hasCheckFailed } = useStore(useBilling().state);
 
   return status !== 'none' && status !== 'expired' && !hasCheckFailed;

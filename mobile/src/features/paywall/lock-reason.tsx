@@ -7,16 +7,15 @@ import { useLocalValue } from '../../shell/use-local-value';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { SignInButtons } from '../sign-in/sign-in-buttons';
-import { KNOWN_ENTITLEMENT, UNVERIFIED_PURCHASE } from './remembered';
+import { UNVERIFIED_PURCHASE } from './remembered';
 import { STORES } from './stores';
 import { useAllows } from './use-allows';
-import { useManageSubscription } from './use-subscription';
+import { useKnownEntitlement, useManageSubscription } from './use-subscription';
 
 /** Tells someone who may be paying already why the app is locked, so that they do not buy twice. */
 export function LockReason(): ReactNode {
-  const { local } = useAccount();
-  const entitlement = useLocalValue(local, KNOWN_ENTITLEMENT)?.entitlement;
-  const unverified = useLocalValue(local, UNVERIFIED_PURCHASE);
+  const entitlement = useKnownEntitlement();
+  const unverified = useLocalValue(useAccount().local, UNVERIFIED_PURCHASE);
   const isSubscribed = useAllows('newWorry');
 
   if (isSubscribed) return null;

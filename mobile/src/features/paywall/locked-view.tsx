@@ -2,14 +2,14 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
 import { useAccount } from '../../shell/account';
-import { useLocalValue } from '../../shell/use-local-value';
 import { useSave } from '../../shell/use-save';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { LockReason } from './lock-reason';
-import { HAS_SEEN_PAYWALL, KNOWN_ENTITLEMENT } from './remembered';
+import { HAS_SEEN_PAYWALL } from './remembered';
 import { useOffers } from './use-offers';
+import { useKnownEntitlement } from './use-subscription';
 
 export function LockedView(): ReactNode {
   const offers = useOffers().offers ?? [];
@@ -39,7 +39,7 @@ function openPaywall(): void {
 function useFirstPaywall(): void {
   const { local } = useAccount();
   const save = useSave();
-  const status = useLocalValue(local, KNOWN_ENTITLEMENT)?.entitlement.status;
+  const status = useKnownEntitlement()?.status;
 
   useFocusEffect(
     useCallback(() => {

@@ -26,13 +26,21 @@ export function createServerCheck(
   }
 
   async function run(): Promise<void> {
-    for (const purchase of await unfinishedPurchases()) await settle(purchase);
+    const unfinished = await unfinishedPurchases();
+    const purchases = unfinished.filter(({ isRenewal }) => !isRenewal);
+    const renewals = unfinished.filter(({ isRenewal }) => isRenewal);
+
+    for (const purchase of purchases) await settle(purchase);
 
     // A restored purchase was finished long ago, so the store did not list it above.
     const unverified = local.get(UNVERIFIED_PURCHASE);
     if (unverified) await record(unverified.receipt);
 
     await askForEntitlement({ method: 'GET', path: '/entitlement' });
+
+    // The server hears of renewals from the store. Sending one would move the subscription to
+    // whoever happens to be signed in on this phone.
+    for (const renewal of renewals) await renewal.finish().catch(monitoring.report);
   }
 
   /** A phone whose store is out of order must still hear of a subscription bought elsewhere. */

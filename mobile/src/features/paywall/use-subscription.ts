@@ -1,4 +1,4 @@
-import type { Subscription } from '@predictions/core';
+import type { Entitlement, Subscription } from '@predictions/core';
 
 import { useAccount } from '../../shell/account';
 import { useServices } from '../../shell/services';
@@ -7,9 +7,14 @@ import { useOpenLink } from '../../shell/use-open-link';
 import { KNOWN_ENTITLEMENT } from './remembered';
 import { STORES } from './stores';
 
+/** The server's last answer, if it has given one on this phone. */
+export function useKnownEntitlement(): Entitlement | undefined {
+  return useLocalValue(useAccount().local, KNOWN_ENTITLEMENT)?.entitlement;
+}
+
 /** The subscription as the server last described it, for showing. `useAllows` decides access. */
 export function useSubscription(): Subscription | null {
-  const entitlement = useLocalValue(useAccount().local, KNOWN_ENTITLEMENT)?.entitlement;
+  const entitlement = useKnownEntitlement();
 
   return entitlement && entitlement.status !== 'none' ? entitlement : null;
 }

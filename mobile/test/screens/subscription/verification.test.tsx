@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { happen, tap } from '../../../../test/support/app/gestures';
 import { launch } from '../../../../test/support/app/open-app';
 import { serverRows } from '../../../../test/support/app/server-rows';
+import { leaveAndReturn } from '../reminders/steps';
 import { findHome, findWorryForm, reachPaywall, refusingReceipts } from './steps';
 
 async function buyDuringAnOutage() {
@@ -87,4 +88,31 @@ test('Restore gives the subscription to an account that was made again after del
 
   await untilRecorded(app);
   expect(await findHome()).toBeOnTheScreen();
+});
+
+test('a purchase made on a full phone is picked up once there is room', async () => {
+  const { storage, lifecycle } = await reachPaywall();
+  storage.setFull(true);
+  await tap('Start free trial');
+
+  storage.setFull(false);
+  await leaveAndReturn({ lifecycle });
+
+  expect(await findHome()).toBeOnTheScreen();
+});
+
+test('a renewal stays with the subscriber while someone else is signed in on their phone', async () => {
+  const app = await reachPaywall();
+  const subscriber = app.account;
+  await tap('Start free trial');
+  await untilFinished(app);
+  const [purchase] = await app.store.restore();
+  await happen(app.phone.signOut);
+  app.auth.chooseUser(crypto.randomUUID());
+  await happen(() => app.phone.signIn('google'));
+
+  await happen(() => app.store.renew(purchase));
+  await untilFinished(app);
+
+  expect(await serverRows('entitlements', subscriber)).toHaveLength(1);
 });
