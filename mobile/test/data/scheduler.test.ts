@@ -73,13 +73,22 @@ test('a retry waits as long as the server asks', async () => {
   expect(attempts).toEqual([0, 60]);
 });
 
-test('nothing is retried while the phone is offline', async () => {
+test('an unanswered request is not retried while the phone is offline', async () => {
   const { device, attempts } = await aScheduler(failingWith(new UnreachableError()));
 
   device.network.setOnline(false);
   await pass(HOUR);
 
   expect(attempts).toEqual([0]);
+});
+
+test('a failure on the phone itself is retried while the phone is offline', async () => {
+  const { device, attempts } = await aScheduler(failingWith(new Error('The system is busy.')));
+
+  device.network.setOnline(false);
+  await pass(2 * SECOND);
+
+  expect(attempts).toEqual([0, 2]);
 });
 
 test('nothing is retried while sign-in is needed', async () => {
@@ -90,8 +99,9 @@ test('nothing is retried while sign-in is needed', async () => {
   expect(attempts).toEqual([0]);
 });
 
-test('coming to the foreground starts an attempt', async () => {
+test('coming to the foreground starts an attempt, even if the phone seems offline', async () => {
   const { device, attempts } = await aScheduler();
+  device.network.setOnline(false);
   device.lifecycle.become('background');
   await pass(MINUTE);
 

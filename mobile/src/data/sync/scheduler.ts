@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@predictions/core';
 
-import { isOrdinary, isUnauthorized, RefusedError } from '../api/errors';
+import { isOrdinary, isUnauthorized, RefusedError, UnreachableError } from '../api/errors';
 import type { DataServices } from '../services';
 
 const FIRST_RETRY_DELAY = 2 * SECOND;
@@ -46,7 +46,9 @@ export function createScheduler(
     if (isUnauthorized(error)) return;
 
     const askedFor = error instanceof RefusedError ? error.retryAfter : 0;
-    retryTimer = setTimeout(nudge, Math.max(askedFor, backoffDelay(failures)));
+    // Only a failure of the network has to wait for the network.
+    const retry = error instanceof UnreachableError ? nudge : run;
+    retryTimer = setTimeout(retry, Math.max(askedFor, backoffDelay(failures)));
     failures += 1;
   }
 
@@ -72,7 +74,8 @@ export function createScheduler(
           nudge();
         }),
         lifecycle.onChange((presence) => {
-          if (presence === 'active') nudge();
+          // Also when the phone seems offline: it can be wrong, and some tasks need no network.
+          if (presence === 'active') void run();
         }),
       ];
       nudge();

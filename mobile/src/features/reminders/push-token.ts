@@ -9,7 +9,7 @@ import { HAS_PUSH_TOKEN } from './remembered';
 /** Makes the step that lets pushes reach this phone for as long as someone is signed in. */
 export function createPushTokenStep(
   { notifications, network }: Services,
-  { state, local }: Phone,
+  { state, installation }: Phone,
 ): () => Promise<void> {
   // The server keeps the token with the session, so each launch and each sign-in sends it once.
   let sentFor: SessionState | null = null;
@@ -21,17 +21,17 @@ export function createPushTokenStep(
     if ((await notifications.permission()) !== 'granted') return;
 
     const body: PushTokenRequest = { token: await notifications.pushToken() };
-    local.set(HAS_PUSH_TOKEN, true);
+    installation.set(HAS_PUSH_TOKEN, true);
     await api.request({ method: 'PUT', path: '/push-token', body });
     sentFor = current;
   }
 
   /** The server never hears of a sign-out that was made offline, so the token itself is ended. */
   async function dropToken(): Promise<void> {
-    if (!local.get(HAS_PUSH_TOKEN)) return;
+    if (!installation.get(HAS_PUSH_TOKEN)) return;
 
     await notifications.dropPushToken();
-    local.remove(HAS_PUSH_TOKEN);
+    installation.remove(HAS_PUSH_TOKEN);
   }
 
   return () => {

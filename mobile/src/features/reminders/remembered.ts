@@ -3,7 +3,14 @@ import { z } from 'zod';
 import type { LocalValue } from '../../data/local-values';
 import type { Permission } from '../../device/notifications';
 
-// Like the permission itself, these belong to the phone, whoever is signed in.
+/** In `phone.local`, since the offer is first made before there is an account. */
+export const HAS_DECLINED_OFFER: LocalValue<boolean> = {
+  key: 'reminders.has-declined-offer',
+  schema: z.boolean(),
+  fallback: false,
+};
+
+// Like the permission itself, the rest belong to `phone.installation`.
 
 /** What the system last said, so that a screen need not wait to ask. Null until it has said. */
 export const KNOWN_PERMISSION: LocalValue<Permission | null> = {
@@ -12,14 +19,8 @@ export const KNOWN_PERMISSION: LocalValue<Permission | null> = {
   fallback: null,
 };
 
-export const HAS_ASKED_SYSTEM: LocalValue<boolean> = {
-  key: 'reminders.has-asked-system',
-  schema: z.boolean(),
-  fallback: false,
-};
-
-export const HAS_DECLINED_OFFER: LocalValue<boolean> = {
-  key: 'reminders.has-declined-offer',
+export const HAS_REFUSED_PERMISSION: LocalValue<boolean> = {
+  key: 'reminders.has-refused-permission',
   schema: z.boolean(),
   fallback: false,
 };

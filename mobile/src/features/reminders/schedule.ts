@@ -31,8 +31,8 @@ export function createScheduleStep(services: Services, phone: Phone): () => Prom
     isFirstRun = false;
 
     await dismissDealtWith(services, worries);
-    if (permission !== phone.local.get(KNOWN_PERMISSION)) {
-      phone.local.set(KNOWN_PERMISSION, permission);
+    if (permission !== phone.installation.get(KNOWN_PERMISSION)) {
+      phone.installation.set(KNOWN_PERMISSION, permission);
     }
   };
 }

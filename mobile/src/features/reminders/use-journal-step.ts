@@ -33,10 +33,6 @@ export function useJournalStep(createStep: (services: Services, phone: Phone) =>
     const run = (): void => void scheduler.run();
     const subscriptions = [
       services.clock.onChange(run),
-      // The scheduler's own run on foreground waits for a connection.
-      services.lifecycle.onChange((presence) => {
-        if (presence === 'active') run();
-      }),
       account?.journal.state.subscribe((next, previous) => {
         if (next.worries !== previous.worries) run();
       }),

@@ -3,20 +3,21 @@ import { usePhone } from '../../shell/phone';
 import { useServices } from '../../shell/services';
 import { useLocalValue } from '../../shell/use-local-value';
 import { showToast } from '../../ui/toast';
-import { HAS_ASKED_SYSTEM, KNOWN_PERMISSION } from './remembered';
+import { HAS_REFUSED_PERMISSION, KNOWN_PERMISSION } from './remembered';
 
 export function usePermission(): { permission: Permission | null; ask: () => Promise<void> } {
   const { notifications, monitoring } = useServices();
-  const { local } = usePhone();
-  const known = useLocalValue(local, KNOWN_PERMISSION);
-  const hasAsked = useLocalValue(local, HAS_ASKED_SYSTEM);
+  const { installation } = usePhone();
+  const known = useLocalValue(installation, KNOWN_PERMISSION);
+  const hasRefused = useLocalValue(installation, HAS_REFUSED_PERMISSION);
   // Android would put its question a second time, but one no is enough.
-  const permission = known === 'askable' && hasAsked ? 'denied' : known;
+  const permission = known === 'askable' && hasRefused ? 'denied' : known;
 
   async function ask(): Promise<void> {
     try {
-      local.set(KNOWN_PERMISSION, await notifications.askPermission());
-      local.set(HAS_ASKED_SYSTEM, true);
+      const answer = await notifications.askPermission();
+      installation.set(KNOWN_PERMISSION, answer);
+      installation.set(HAS_REFUSED_PERMISSION, answer !== 'granted');
     } catch (error) {
       monitoring.report(error);
       showToast("Reminders couldn't be turned on. Please try again.");

@@ -10,9 +10,9 @@ import { useJournalStep } from './use-journal-step';
 
 /** Used once, above sign-in, since onboarding's worry has a reminder and signing out cancels all. */
 export function useReminders(): void {
-  const { local } = usePhone();
+  const { local, installation } = usePhone();
   const firstWorry = useLocalValue(local, FIRST_WORRY);
-  const permission = useLocalValue(local, KNOWN_PERMISSION);
+  const permission = useLocalValue(installation, KNOWN_PERMISSION);
   const updateSchedule = useJournalStep(createScheduleStep);
   const updatePushToken = useJournalStep(createPushTokenStep);
 

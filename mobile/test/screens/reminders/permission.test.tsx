@@ -15,7 +15,8 @@ const IN_SETTINGS = { worries: [aWorry()], at: '/settings' };
 test('the reason comes before the system asks', async () => {
   const { notifications } = await openWithPermission('askable', JUST_SAVED);
 
-  expect(await screen.findByText(OFFER)).toBeOnTheScreen();
+  await screen.findByText(OFFER);
+
   expect(await notifications.permission()).toBe('askable');
 });
 
@@ -55,6 +56,16 @@ test('one no to the system is enough, even where it would ask again', async () =
   expect(screen.queryByText(OFFER)).toBeNull();
 });
 
+test('the offer returns when the system has forgotten a yes', async () => {
+  const app = await openWithPermission('askable', JUST_SAVED);
+  await tap('Remind me');
+
+  app.notifications.setPermission('askable');
+  await app.restart(JUST_SAVED);
+
+  expect(await screen.findByText(OFFER)).toBeOnTheScreen();
+});
+
 test.each([
   ['once permission is granted', 'granted', true],
   ['once permission is denied', 'denied', true],
@@ -81,13 +92,24 @@ test("after a denial, Settings leads to the system's settings", async () => {
   expect(links.opened).toEqual([SYSTEM_SETTINGS]);
 });
 
-test("permission given in the system's settings counts on coming back", async () => {
+async function allowInSystemSettings() {
   const app = await openWithPermission('denied', { ...IN_SETTINGS, online: false });
   await screen.findByText(DENIED);
 
   app.notifications.setPermission('granted');
   await leaveAndReturn(app);
 
+  return app;
+}
+
+test("permission given in the system's settings brings the reminders", async () => {
+  const { notifications } = await allowInSystemSettings();
+
+  expect(notifications.scheduled()[0].at).toBe(TOMORROW);
+});
+
+test("permission given in the system's settings takes the warning away", async () => {
+  await allowInSystemSettings();
+
   expect(screen.queryByText(DENIED)).toBeNull();
-  expect(app.notifications.scheduled()[0].at).toBe(TOMORROW);
 });

@@ -25,6 +25,15 @@ test('saving a worry offline schedules its reminder', async () => {
   });
 });
 
+test('a reminder that the system turned down is tried again, even offline', async () => {
+  const { notifications } = await openWithPermission('granted', { online: false });
+  jest.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('The system is busy.'));
+
+  await logWorry('I will miss the train');
+
+  await waitFor(() => expect(notifications.scheduled()[0]?.at).toBe(TOMORROW));
+});
+
 test.each(ENDINGS)('%s cancels what is scheduled', async (_, end) => {
   const app = await openWithReminders([aWorry({ id: 'this' })], { at: '/settings' });
 
