@@ -22,7 +22,6 @@ export interface LocalValues {
 }
 
 export interface ClearableValues extends LocalValues {
-  /** Also destroys the removed values, whose text MMKV keeps until it compacts the file. */
   clear(): void;
 }
 

@@ -5,6 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { happen, tap } from '../../../test/support/app/gestures';
 import { openApp } from '../../../test/support/app/open-app';
 
+const NOT_SYNCED = "This phone hasn't synced yet";
 const UNREADABLE = "This phone can't read 1 record";
 
 async function openWithDamagedRecord() {
@@ -30,6 +31,22 @@ test('a session that has ended is mended by signing in from Home', async () => {
   await tap('Sign in with Google');
 
   await waitFor(() => expect(screen.queryByText('Please sign in again')).not.toBeOnTheScreen());
+});
+
+test('Home says why the journal is empty after a sign-in that could not reach the server', async () => {
+  const { phone, network } = await openApp({ worries: [aWorry()] });
+  await happen(phone.signOut);
+  await happen(() => network.setOnline(false));
+
+  await happen(() => phone.signIn('google'));
+
+  expect(await screen.findByText(NOT_SYNCED)).toBeOnTheScreen();
+});
+
+test('Home says nothing of being offline once the journal is here', async () => {
+  await openApp({ online: false });
+
+  expect(screen.queryByText(NOT_SYNCED)).toBeNull();
 });
 
 test('Home shows how far a first sync has got', async () => {

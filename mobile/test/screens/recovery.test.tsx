@@ -1,3 +1,4 @@
+import { anExport } from '@predictions/core/test/support/exports';
 import { aResolvedWorry, aWorry } from '@predictions/core/test/support/worries';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -5,16 +6,17 @@ import { tap, type } from '../../../test/support/app/gestures';
 import { openApp } from '../../../test/support/app/open-app';
 
 const WORDS = 'The landlord will sell the flat';
+const WORRY = aWorry({ text: WORDS });
 const OFFER = 'For when you change phones';
 const MISSING_KEY = 'Your earlier words need your recovery code';
 
-/** A second phone, with nothing in its keychain. It gives the first phone's code. */
+/** A second phone, with nothing in its keychain. `code` is the first phone's. */
 async function openNewPhone(at) {
-  const { account, user } = await openApp({ worries: [aWorry({ text: WORDS })] });
+  const { account, user } = await openApp({ worries: [WORRY] });
   screen.unmount();
-  await openApp({ user, at });
+  const { files } = await openApp({ user, at });
 
-  return account.keys.recoveryCode();
+  return { files, code: account.keys.recoveryCode() };
 }
 
 async function enterCode(code) {
@@ -47,7 +49,7 @@ test.each(['Not now', 'See my code'])('after "%s" the offer never returns', asyn
 });
 
 test('the code opens the words on a new phone, however it is typed', async () => {
-  const code = await openNewPhone();
+  const { code } = await openNewPhone();
 
   await tap('Enter recovery code');
   await enterCode(code.toLowerCase().replaceAll('-', ' '));
@@ -72,7 +74,7 @@ test('continuing without the old words puts the card away', async () => {
 });
 
 test('an old code can still be entered after continuing without it', async () => {
-  const oldCode = await openNewPhone('/settings/recovery-code');
+  const { code: oldCode } = await openNewPhone('/settings/recovery-code');
   await tap('Continue without them');
 
   await tap('Enter an earlier code');
@@ -85,4 +87,13 @@ test('a phone without the key warns that its export will lack words', async () =
   await openNewPhone('/settings/export');
 
   expect(screen.getByText(/can't open the words of 1 record/)).toBeOnTheScreen();
+});
+
+test('an import on a phone without the key says that the file is still needed', async () => {
+  const { files } = await openNewPhone('/settings/import');
+  files.choose(anExport({ worries: [WORRY] }));
+
+  await tap('Choose a file');
+
+  expect(await screen.findByText('Keep your export')).toBeOnTheScreen();
 });

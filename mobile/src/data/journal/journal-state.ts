@@ -11,6 +11,8 @@ export interface JournalState {
   records: { [Kind in SealedKind]: SealedRecords[Kind][] };
   /** How many records have words that this phone has no key for. */
   unopened: number;
+  /** How many more it has no key for, but can show all the same, as it can after an import. */
+  filledIn: number;
   /** How many stored records could not be parsed. */
   unreadable: number;
 }
@@ -35,10 +37,13 @@ function snapshotOf(entries: EntryStore, previous?: JournalState): JournalState 
     milestone: entries.records('milestone'),
   };
 
+  const unopened = Array.from(entries.withCiphertext).filter(isUnopened).length;
+
   return {
     worries: entries.records('worry'),
     records: previous && shallow(previous.records, records) ? previous.records : records,
-    unopened: Array.from(entries.withCiphertext).filter(isUnopened).length,
+    unopened,
+    filledIn: entries.withCiphertext.size - unopened,
     unreadable: entries.unreadable.size,
   };
 }

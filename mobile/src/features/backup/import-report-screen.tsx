@@ -1,13 +1,16 @@
 import { countOf, madeAt, RECORD_KIND_LABELS } from '@predictions/core';
 import { type ReactNode, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { SkipReason } from '../../data/journal/merge';
+import { useAccount } from '../../shell/account';
 import { goBack } from '../../shell/go-back';
 import { useDateFormat } from '../../shell/use-date-format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Intro } from '../../ui/intro';
 import { ListScreen } from '../../ui/list-screen';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { ImportReport, Skipped } from './import-journal';
@@ -27,10 +30,17 @@ export function ImportReportScreen({ report }: { report: ImportReport }): ReactN
 
   useAnnouncement(title);
 
+  const header = (
+    <>
+      <KeepExportNotice />
+      <Intro icon="download-outline" title={title} message={summaryOf(report)} />
+    </>
+  );
+
   return (
     <ListScreen
       title="Import"
-      header={<Intro icon="download-outline" title={title} message={summaryOf(report)} />}
+      header={header}
       items={items}
       renderItem={(skipped) => (
         <Card accessible gap="xs">
@@ -42,6 +52,21 @@ export function ImportReportScreen({ report }: { report: ImportReport }): ReactN
       )}
       empty={<></>}
       footer={<Button label="Done" onPress={goBack} />}
+    />
+  );
+}
+
+/** The server's copy of those words stays sealed with the key that this phone lacks. */
+function KeepExportNotice(): ReactNode {
+  const filledIn = useStore(useAccount().journal.state, (state) => state.filledIn);
+  if (filledIn === 0) return null;
+
+  return (
+    <Notice
+      tone="attention"
+      icon="key-outline"
+      title="Keep your export"
+      message="Your earlier words are back on this phone only. Another phone will need this file too, or your earlier recovery code."
     />
   );
 }

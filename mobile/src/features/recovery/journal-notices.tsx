@@ -16,10 +16,24 @@ export function JournalNotices(): ReactNode {
   return (
     <>
       <SignInAgainNotice />
-      {remaining > 0 && <FetchingNotice remaining={remaining} />}
+      {remaining > 0 ? <FetchingNotice remaining={remaining} /> : <NotSyncedYetNotice />}
       <MissingKeyCard />
       <NewlyUnreadableNotice />
     </>
+  );
+}
+
+/** Without it, someone who has just signed in would take an empty Home for a lost journal. */
+function NotSyncedYetNotice(): ReactNode {
+  const hasSynced = useStore(useAccount().sync.state, (state) => state.lastSyncedAt !== null);
+  if (hasSynced) return null;
+
+  return (
+    <Notice
+      icon="cloud-download-outline"
+      title="This phone hasn't synced yet"
+      message="Anything you wrote before will appear when it does. You can keep writing meanwhile."
+    />
   );
 }
 
