@@ -59,7 +59,7 @@ function summaryOf({ score, pending }: WidgetSnapshot): Omit<WidgetFace, 'ready'
     return {
       heading: 'Reality gap',
       figure: formatGap(score.gap),
-      caption: `from ${score.resolved} resolved`,
+      caption: `points, from ${score.resolved} resolved`,
       pending: pending === 0 ? 'Nothing pending' : `${pending} pending`,
     };
   }

@@ -55,7 +55,11 @@ test('with blur off, a deadline names its category', () => {
 test('the gap says how many worries it rests on', () => {
   const face = faceOf([...several(2, () => aResolvedWorry({ probability: 60 })), aWorry()]);
 
-  expect(face).toMatchObject({ figure: '+60', caption: 'from 2 resolved', pending: '1 pending' });
+  expect(face).toMatchObject({
+    figure: '+60',
+    caption: 'points, from 2 resolved',
+    pending: '1 pending',
+  });
 });
 
 test('with no gap to show, the pending count takes its place', () => {
