@@ -16,7 +16,9 @@ function leftOn({ disk, keychain, iCloud }: Device) {
   return names.filter((name) => !/^(device-key|(phone|installation)\..*#whole)$/.test(name));
 }
 
-describe.each(await startWorlds())('on $name', ({ aPhone, twoPhonesSharingAWorry }) => {
+describe.each(await startWorlds())('on $name', (world) => {
+  const { aPhone, anotherPhoneOf, twoPhonesSharingAWorry } = world;
+
   test('deleting the account leaves nothing on the phone', async () => {
     const { phoneA } = await twoPhonesSharingAWorry();
     phoneA.app.local.set(CHOICE, 'Box breathing');
@@ -24,6 +26,16 @@ describe.each(await startWorlds())('on $name', ({ aPhone, twoPhonesSharingAWorry
     await online(phoneA, phoneA.app.deleteAccount);
 
     expect(leftOn(phoneA.device)).toEqual([]);
+  });
+
+  test('deleting after a reinstall also removes what the keychain had kept', async () => {
+    const phone = await aPhone();
+    const { keychain, iCloud } = phone.device;
+    const reinstalled = await anotherPhoneOf(phone, { keychain, iCloud });
+
+    await online(reinstalled, reinstalled.app.deleteAccount);
+
+    expect(leftOn(reinstalled.device)).toEqual([]);
   });
 
   test('the next person sees none of the choices made on this phone', async () => {

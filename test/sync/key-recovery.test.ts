@@ -1,3 +1,4 @@
+import { copyKeychain } from '@predictions/mobile/test/data/support/disk';
 import { aPrediction, asRecords, aWorry } from '@predictions/mobile/test/data/support/records';
 import { describe, expect, test } from 'vitest';
 
@@ -18,7 +19,7 @@ describe.each(await startWorlds())('on $name', (world) => {
 
   test('the old words open by themselves when iCloud Keychain arrives late', async () => {
     const { oldPhone, newPhone, worry } = await aNewPhoneWithoutTheKey();
-    oldPhone.device.iCloud.forEach((value, name) => newPhone.device.iCloud.set(name, value));
+    copyKeychain(oldPhone.device.iCloud, newPhone.device.iCloud);
 
     await syncOnce(newPhone);
 

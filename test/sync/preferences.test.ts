@@ -47,6 +47,6 @@ describe.each(await startWorlds())('on $name', ({ aPhone, twoPhones, database })
     await syncOnce(phone);
 
     const users = database.selectFrom('users').where('id', '=', phone.sessionState().accountId);
-    expect(await users.select('timeZone').execute()).toEqual([{ timeZone: 'Asia/Kathmandu' }]);
+    expect(await users.select('timeZone').execute()).toEqual([{ timeZone: 'asia/kathmandu' }]);
   });
 });

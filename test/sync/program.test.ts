@@ -42,18 +42,24 @@ test('days finished on different phones add up', async () => {
   expect(daysOn(phoneB, 'finished')).toEqual([1, 2]);
 });
 
-test('a later start on an offline phone undoes no progress', async () => {
+async function aLaterStartOnAnOfflinePhone() {
   const { phoneA, phoneB } = await twoPhones();
   programOn(phoneA).start();
   programOn(phoneA).finishDay(1, 'In my chest');
   await syncOnce(phoneA);
   phoneB.device.clock.advance({ days: 2 });
   programOn(phoneB).start();
-
   await syncUntilQuiet(phoneB, phoneA);
 
-  expect(daysOn(phoneB, 'finished')).toEqual([1]);
-  expect(daysOn(phoneB, 'open')).toEqual([2, 3]);
+  return phoneB;
+}
+
+test('a later start on an offline phone undoes no finished day', async () => {
+  expect(daysOn(await aLaterStartOnAnOfflinePhone(), 'finished')).toEqual([1]);
+});
+
+test('the days open from the earlier of two starts', async () => {
+  expect(daysOn(await aLaterStartOnAnOfflinePhone(), 'open')).toEqual([2, 3]);
 });
 
 test('opening day 4 offline leaves it as the other phone finished it', async () => {

@@ -16,7 +16,7 @@ describe.each(await startWorlds())('on $name', ({ aPhone, twoPhonesSharingAWorry
     return story.phoneB;
   }
 
-  test('sync needs a session but no subscription', async () => {
+  test('sync needs no subscription', async () => {
     const { phoneA, phoneB, worry } = await twoPhonesSharingAWorry();
 
     await online(phoneB, () => phoneB.journal.resolveWorry(worry.id, 'partial'));
@@ -70,10 +70,15 @@ describe.each(await startWorlds())('on $name', ({ aPhone, twoPhonesSharingAWorry
     expect(phoneB.journal.worries()).toMatchObject([{ outcome: 'not' }]);
   });
 
-  test('a session that is gone asks for sign-in, keeping the journal', async () => {
+  test('a session that is gone asks for sign-in', async () => {
     const phone = await aPhoneWhoseSessionIsGone();
 
     expect(phone.sessionState().status).toBe('needsSignIn');
+  });
+
+  test('a session that is gone leaves the journal on the phone', async () => {
+    const phone = await aPhoneWhoseSessionIsGone();
+
     expect(phone.journal.worries()).toMatchObject([{ outcome: 'not' }]);
   });
 

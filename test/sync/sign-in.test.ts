@@ -21,10 +21,17 @@ test.each([
   expect(await online(phone, () => phone.app.signIn('apple'))).toBe(result);
 });
 
-test('a sign-in that the server refuses opens no account', async () => {
+test('a sign-in that the server refuses has failed', async () => {
   const phone = await aSignedOutPhone({ user: REFUSED_IDENTITY_TOKEN });
 
   expect(await online(phone, () => phone.app.signIn('apple'))).toBe('failed');
+});
+
+test('a sign-in that the server refuses opens no account', async () => {
+  const phone = await aSignedOutPhone({ user: REFUSED_IDENTITY_TOKEN });
+
+  await online(phone, () => phone.app.signIn('apple'));
+
   expect(phone.isSignedIn()).toBe(false);
 });
 
@@ -54,15 +61,25 @@ test('an unreachable server does not keep anyone out', async () => {
   expect(phone.sessionState().status).toBe('connecting');
 });
 
-test("the server's half of sign-in is finished later, even after a restart", async () => {
+async function aPostponedSignInThatGotThrough() {
   const phone = await aSignedOutPhone();
   await phone.app.signIn('apple');
   phone.journal.logWorry(aPrediction());
   await phone.restart();
-
   await syncOnce(phone);
 
+  return phone;
+}
+
+test("the server's half of sign-in is finished later, even after a restart", async () => {
+  const phone = await aPostponedSignInThatGotThrough();
+
   expect(phone.sessionState().status).toBe('connected');
+});
+
+test('what was written during a postponed sign-in is sent after it', async () => {
+  const phone = await aPostponedSignInThatGotThrough();
+
   expect(phone.syncState().waiting).toBe(0);
 });
 
@@ -76,10 +93,15 @@ async function aPostponedSignInThatExpired() {
   return phone;
 }
 
-test('a postponed sign-in that has expired asks for sign-in, keeping the journal', async () => {
+test('a postponed sign-in that has expired asks for sign-in', async () => {
   const phone = await aPostponedSignInThatExpired();
 
   expect(phone.sessionState().status).toBe('needsSignIn');
+});
+
+test('the journal outlives a postponed sign-in that has expired', async () => {
+  const phone = await aPostponedSignInThatExpired();
+
   expect(phone.journal.worries()).toHaveLength(1);
 });
 

@@ -60,10 +60,17 @@ test.each([
 ])('a locked prediction is not rewritten with %o', async (edit) => {
   const { journal, worry } = await aJournalWith();
 
-  const results = journal.merge(asRecords({ ...worry, ...edit, outcome: 'not', resolvedAt: NOW }));
+  journal.merge(asRecords({ ...worry, ...edit, outcome: 'not', resolvedAt: NOW }));
+
+  expect(journal.worries()).toEqual([worry]);
+});
+
+test('a prediction that differs from the locked one is skipped with that reason', async () => {
+  const { journal, worry } = await aJournalWith();
+
+  const results = journal.merge(asRecords({ ...worry, probability: 5 }));
 
   expect(results).toMatchObject([{ reason: 'differentPrediction' }]);
-  expect(journal.worries()).toEqual([worry]);
 });
 
 test('a deleted worry is not revived', async () => {

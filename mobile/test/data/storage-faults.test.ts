@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { damageRecord, emptyTwin, everythingOn } from './support/disk';
+import { copyKeychain, damageRecord, emptyTwin, everythingOn } from './support/disk';
 import { aPrediction, asRecords, aWorry } from './support/records';
 import { anOfflinePhone } from './support/test-phone';
 
@@ -42,7 +42,7 @@ describe('the device key', () => {
     await phone.app.signIn('apple');
     phone.journal.logWorry(aPrediction());
 
-    firstKeychain.forEach((value, name) => device.keychain.set(name, value));
+    copyKeychain(firstKeychain, device.keychain);
     await phone.restart();
 
     expect(phone.journal.worries()).toEqual([worry]);

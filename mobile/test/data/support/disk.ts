@@ -29,3 +29,7 @@ export function failFirstWriteOf({ disk }: Device, id: string) {
 export function everythingOn({ disk }: Device) {
   return [...disk.values()].join('\n');
 }
+
+export function copyKeychain(from: Map<string, string>, to: Map<string, string>) {
+  from.forEach((value, name) => to.set(name, value));
+}

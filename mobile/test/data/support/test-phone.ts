@@ -80,8 +80,6 @@ export async function launch(device = aDevice()) {
   };
 }
 
-export type TestPhone = Awaited<ReturnType<typeof launch>>;
-
 /** Signed in with the platform, and in airplane mode. */
 export async function anOfflinePhone() {
   const phone = await launch();
