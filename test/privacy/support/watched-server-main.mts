@@ -12,7 +12,7 @@ import { createThrowawayDatabase } from '../../support/throwaway-database';
 const logLines = [];
 const database = await createThrowawayDatabase();
 const services = {
-  ...(await createDevServices(database.url, createLog({ write: (line) => logLines.push(line) }))),
+  ...createDevServices(database.url, createLog({ write: (line) => logLines.push(line) })),
   monitor: createSentryMonitor({ dsn: process.argv[2], tracesSampleRate: 1 }),
 };
 
