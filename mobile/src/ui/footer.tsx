@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactNode, useContext } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,13 +15,10 @@ export function useBottomInset(): number {
   return tabBarHeight === undefined ? insets.bottom : 0;
 }
 
-interface Props {
-  children: ReactNode;
-  onLayout?: (event: LayoutChangeEvent) => void;
-}
+type Props = Pick<ViewProps, 'children' | 'onLayout' | 'onTouchEnd'>;
 
 /** Holds a screen's main action within reach of the thumb, and rides on top of the keyboard. */
-export function Footer({ children, onLayout }: Props): ReactNode {
+export function Footer(props: Props): ReactNode {
   const styles = useStyles();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const bottomInset = useBottomInset();
@@ -31,9 +28,7 @@ export function Footer({ children, onLayout }: Props): ReactNode {
       offset={{ opened: tabBarHeight + bottomInset }}
       style={[styles.footer, { paddingBottom: bottomInset }]}
     >
-      <Column gap="sm" style={styles.content} onLayout={onLayout}>
-        {children}
-      </Column>
+      <Column gap="sm" style={styles.content} {...props} />
     </KeyboardStickyView>
   );
 }

@@ -40,7 +40,7 @@ export function Screen({ title, footer, children }: Props): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const { revealError, scrollProps } = useErrorScrolling(scrollView, content);
+  const { revealError, showFirstError, scrollProps } = useErrorScrolling(scrollView, content);
 
   return (
     <ScreenFrame title={title}>
@@ -60,7 +60,11 @@ export function Screen({ title, footer, children }: Props): ReactNode {
         </View>
       </KeyboardAwareScrollView>
       {footer && (
-        <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        <Footer
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          // Trying again adds no new error, so this goes back to the one that is left.
+          onTouchEnd={showFirstError}
+        >
           {footer}
         </Footer>
       )}

@@ -14,6 +14,7 @@ export const RevealErrorContext = createContext<RevealError | null>(null);
 
 interface ErrorScrolling {
   revealError: RevealError;
+  showFirstError: () => void;
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll'>;
 }
 
@@ -23,28 +24,31 @@ export function useErrorScrolling(
   content: RefObject<View | null>,
 ): ErrorScrolling {
   const viewport = useRef({ top: 0, height: Infinity });
-  const errorCount = useRef(0);
+  const errors = useRef(new Set<View>());
+
+  const showFirstError = useCallback(() => {
+    const [first] = errors.current;
+    if (!first || !content.current) return;
+
+    first.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = offsetToShow({ top, height }, viewport.current);
+      if (y !== null) scrollView.current?.scrollTo({ y, animated: false });
+    });
+  }, [content, scrollView]);
 
   const revealError = useCallback<RevealError>(
     (error) => {
-      errorCount.current += 1;
+      errors.current.add(error);
+      if (errors.current.size === 1) showFirstError();
 
-      if (errorCount.current === 1 && content.current) {
-        error.measureLayout(content.current, (_left, top, _width, height) => {
-          const y = offsetToShow({ top, height }, viewport.current);
-          if (y !== null) scrollView.current?.scrollTo({ y, animated: false });
-        });
-      }
-
-      return () => {
-        errorCount.current -= 1;
-      };
+      return () => errors.current.delete(error);
     },
-    [content, scrollView],
+    [showFirstError],
   );
 
   return {
     revealError,
+    showFirstError,
     scrollProps: {
       onLayout({ nativeEvent }) {
         viewport.current.height = nativeEvent.layout.height;

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { Button } from '../../src/ui/button';
 import { FieldError } from '../../src/ui/field-error';
 import { Screen } from '../../src/ui/screen';
 
@@ -14,7 +15,7 @@ const { measureLayout } = View.prototype;
 function Form({ errors = [] }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Screen>
+      <Screen footer={<Button label="Save" onPress={jest.fn()} />}>
         <FieldError message={errors[0]} />
         <FieldError message={errors[1]} />
       </Screen>
@@ -89,6 +90,16 @@ test('an error that follows a mended one is shown too', () => {
   showErrorsAt();
 
   showErrorsAt(900);
+
+  expect(offsetsScrolledTo()).toEqual([332]);
+});
+
+test('trying again goes back to the error that is left', () => {
+  openForm();
+  showErrorsAt(400);
+  measureLayout.mockImplementation((_, answer) => answer(0, 900, 0, ERROR_HEIGHT));
+
+  fireEvent(screen.getByRole('button', { name: 'Save' }), 'touchEnd');
 
   expect(offsetsScrolledTo()).toEqual([332]);
 });
