@@ -7,6 +7,8 @@ import { Text } from './text';
 import { GUTTER, radius, space, themedStyles } from './theme';
 
 const VISIBLE_DURATION = 6000;
+// A toast sits below the header, so that it never covers crisis help.
+const TALLEST_HEADER = 64;
 
 const config: ToastConfig = {
   message: ({ text1, isVisible }) => <Bubble message={text1} isVisible={isVisible} />,
@@ -25,7 +27,7 @@ export function Toasts(): ReactNode {
     <Toast
       type="message"
       config={config}
-      topOffset={insets.top + space.sm}
+      topOffset={insets.top + TALLEST_HEADER}
       visibilityTime={VISIBLE_DURATION}
     />
   );
