@@ -15,11 +15,14 @@ export interface Session {
   sessionId: string;
 }
 
-export async function startSession(services: Services, userId: string): Promise<SessionTokens> {
-  const { database, limits } = services;
+export async function startSession(
+  database: Database,
+  userId: string,
+  limits: Limits,
+): Promise<SessionTokens> {
   const tokens = newTokens(userId, limits);
 
-  await makeRoomForSession(services, userId);
+  await makeRoomForSession(database, userId, limits);
   await database
     .insertInto('sessions')
     .values({
@@ -100,7 +103,11 @@ export async function endSession(database: Database, session: Session): Promise<
 }
 
 /** At the limit, the session that has gone unused the longest is ended. */
-async function makeRoomForSession({ database, limits }: Services, userId: string): Promise<void> {
+async function makeRoomForSession(
+  database: Database,
+  userId: string,
+  limits: Limits,
+): Promise<void> {
   const surplus = database
     .selectFrom('sessions')
     .select('id')

@@ -10,26 +10,28 @@ import { refuseIfDeleted } from './deletion';
 import { startSession } from './sessions';
 
 export async function signIn(services: Services, request: SignInRequest): Promise<SignInResponse> {
-  const { database, identityVerifier, clock } = services;
+  const { database, identityVerifier, clock, limits } = services;
   const { provider, lastAccountId, authorizationCode, inviteCode } = request;
 
   const authSub = await identityVerifier.subjectOf(request);
   if (authSub === null) throw new RefusalError(401, 'sign_in_failed', 'Sign-in failed.');
-  if (lastAccountId) await refuseIfDeleted(database, lastAccountId);
 
   const createdAt = new Date(clock.now());
-  const { user, invite } = await database.transaction().execute(async (transaction) => {
+  const answer = await database.transaction().execute(async (transaction) => {
     const user = await findOrCreateUser(transaction, { provider, authSub, createdAt });
-    const invite = inviteCode ? await redeemInviteCode(transaction, user, inviteCode) : null;
+    // Not before that step, which waits for a deletion that is under way. A refusal undoes it.
+    if (lastAccountId) await refuseIfDeleted(transaction, lastAccountId);
 
-    return { user, invite };
+    const invite = inviteCode ? await redeemInviteCode(transaction, user, inviteCode) : null;
+    const tokens = await startSession(transaction, user.id, limits);
+    return { ...tokens, invite };
   });
 
   if (provider === 'apple' && authorizationCode) {
-    await keepAppleToken(services, user.id, authorizationCode);
+    await keepAppleToken(services, answer.accountId, authorizationCode);
   }
 
-  return { ...(await startSession(services, user.id)), invite };
+  return answer;
 }
 
 async function findOrCreateUser(

@@ -1,5 +1,6 @@
 import type { ReplyReport } from '@predictions/core';
 
+import { withUserLocked } from '../accounts/lock-user';
 import type { Services } from '../services';
 import { withinDailyLimit } from './daily-limit';
 
@@ -12,12 +13,12 @@ export async function reportReply(
   const { database, clock, log } = services;
   // PostgreSQL's text cannot hold this character.
   const text = report.text.replaceAll('\0', '\uFFFD');
+  const row = { userId, text, reportedAt: new Date(clock.now()) };
 
   await withinDailyLimit(services, { userId, kind: 'report' }, () =>
-    database
-      .insertInto('replyReports')
-      .values({ userId, text, reportedAt: new Date(clock.now()) })
-      .execute(),
+    withUserLocked(database, userId, (transaction) =>
+      transaction.insertInto('replyReports').values(row).execute(),
+    ),
   );
   log.info('A companion reply was reported');
 }

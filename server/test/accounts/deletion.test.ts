@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
+import { eraseAccount } from '../../src/accounts/deletion';
 import { anEstablishedUser } from '../support/established-user';
 import { aWorryRow } from '../support/rows';
+import { scratchDatabase } from '../support/scratch';
 import { tablesHolding } from '../support/tables-holding';
 import { serverForThisTest, startTestServer } from '../support/test-server';
 import { aSignIn } from '../support/test-user';
@@ -19,6 +21,14 @@ async function aDeletedUser() {
 
 function tablesHoldingEach(traces: string[]) {
   return Promise.all(traces.map((trace) => tablesHolding(server.database, trace)));
+}
+
+async function countWaitingForLocks(database) {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+
+  return rows.length;
 }
 
 test('only its id is left of a deleted account', async () => {
@@ -73,6 +83,24 @@ test("a phone that still holds a deleted account's files is told before it gets 
 
   expect([response.statusCode, response.json().code]).toEqual([410, 'account_deleted']);
   expect(await tablesHolding(server.database, identityToken)).toEqual([]);
+});
+
+test('a phone that signs in while its account is being deleted is told so', async () => {
+  const { app, database, signIn } = await serverForThisTest({
+    databaseUrl: await scratchDatabase(),
+  });
+  const { identityToken, accountId } = await signIn();
+  const body = aSignIn({ identityToken, lastAccountId: accountId });
+  const deletion = await database.startTransaction().execute();
+  await eraseAccount(deletion, accountId);
+
+  const signingIn = app
+    .inject({ method: 'POST', url: '/auth/sign-in', body })
+    .then((answer) => answer.json());
+  await expect.poll(() => countWaitingForLocks(database), { timeout: 20_000 }).toBe(1);
+  await deletion.commit().execute();
+
+  expect((await signingIn).code).toBe('account_deleted');
 });
 
 test('signing in again gives an empty account', async () => {
