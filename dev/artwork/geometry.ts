@@ -24,10 +24,6 @@ export function times([x, y]: Point, factor: number): Point {
   return [x * factor, y * factor];
 }
 
-function between(a: Point, b: Point, fraction: number): Point {
-  return add(a, times(subtract(b, a), fraction));
-}
-
 export function distance(a: Point, b: Point): number {
   return Math.hypot(...subtract(b, a));
 }

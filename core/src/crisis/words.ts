@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer';
+
 import { foldText } from '../text';
 import { FILLER_WORDS, SPELLINGS } from './spellings';
 
@@ -8,9 +9,6 @@ const MISSING_SPACE = /([a-z]{2})([A-Z])/g;
 const UNSPOKEN_MARKS = /['`*]/g;
 const PUNCTUATION = /[.,;:!?()\n–—]+/g;
 const STRETCHED_LETTER = /([a-z])\1{2,30}/g;
-
-// Folded piece by piece: a long run of non-Latin marks takes `foldText` quadratic time.
-const SHORT_STRETCH = /.{1,200}/gu;
 
 // Overlong words are cut up, so that the stemmer's time on a word is bounded.
 const WORD_OR_PAUSE = /[a-z0-9]{1,30}|\./g;
