@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 import { MINUTE } from '../time';
 
@@ -27,6 +27,15 @@ export function periodAround(time: number, unit: Unit, zone: string): Period {
 }
 
 export function startOfPeriod(time: number, unit: Unit, zone: string): number {
+  // Asking a zone for its offset is slow. Unless the clocks have changed since, twice is enough.
+  const rules = Info.normalizeZone(zone);
+  const offset = rules.offset(time);
+  const start = DateTime.fromMillis(time, { zone: 'utc' }).toUTC(offset).startOf(unit).toMillis();
+
+  return rules.offset(start - 1) === offset ? start : startBeforeClockChange(time, unit, zone);
+}
+
+function startBeforeClockChange(time: number, unit: Unit, zone: string): number {
   const midnight = DateTime.fromMillis(time, { zone }).startOf(unit);
   // Where the clocks go back at 01:00, midnight comes twice. The period starts at the first.
   const minutesRepeated = midnight.zone.offset(midnight.toMillis() - 1) - midnight.offset;
