@@ -25,6 +25,11 @@ export const EMPTY_WORRY_DRAFT: WorryDraft = {
   deadline: 'tomorrow',
 };
 
+const completeDraftSchema = worryWordsSchema.extend({
+  category: categorySchema,
+  probability: probabilitySchema,
+});
+
 export type DraftProblems = Partial<Record<keyof WorryDraft, string>>;
 
 interface Saving {
@@ -37,28 +42,18 @@ type LockResult = { ok: true; prediction: Prediction } | { ok: false; problems: 
 
 /** Turns a draft into the prediction that saving locks, or says what is wrong with each field. */
 export function lockDraft(draft: WorryDraft, { id, now, zone }: Saving): LockResult {
-  const completeDraftSchema = worryWordsSchema.extend({
-    category: categorySchema,
-    probability: probabilitySchema,
-    deadline: z.number().superRefine((deadline, context) => {
-      const problem = deadlineProblem(deadline, now, zone);
-      if (problem !== undefined) context.addIssue(problem);
-    }),
-  });
+  const result = completeDraftSchema.safeParse(draft);
+  const problems: DraftProblems = Object.fromEntries(
+    result.error?.issues.map(({ path, message }) => [String(path[0]), message] as const) ?? [],
+  );
 
-  const result = completeDraftSchema.safeParse({
-    ...draft,
-    deadline: deadlineFor(draft.deadline, now, zone),
-  });
-  if (!result.success) {
-    const problems = result.error.issues.map(
-      ({ path, message }) => [String(path[0]), message] as const,
-    );
+  const deadline = deadlineFor(draft.deadline, now, zone);
+  const outOfRange = deadlineProblem(deadline, now, zone);
+  if (outOfRange) problems.deadline = outOfRange;
 
-    return { ok: false, problems: Object.fromEntries(problems) };
-  }
+  if (!result.success || outOfRange) return { ok: false, problems };
 
-  const { category, probability, deadline, ...words } = result.data;
+  const { category, probability, ...words } = result.data;
 
   return { ok: true, prediction: { id, createdAt: now, category, probability, deadline, words } };
 }
