@@ -21,6 +21,16 @@ describe.each(await startWorlds())('on $name', ({ twoPhones, twoPhonesSharingAWo
     expect(phoneB.journal.worries()).toEqual([aWorry(prediction)]);
   });
 
+  test('a reply that only confirms a new worry gives the screens nothing to redraw', async () => {
+    const { phoneA } = await twoPhones();
+    phoneA.journal.logWorry(aPrediction());
+    const before = phoneA.journal.state.getState();
+
+    await syncUntilQuiet(phoneA);
+
+    expect(phoneA.journal.state.getState()).toBe(before);
+  });
+
   test('a change waits until its reply has come', async () => {
     const { phoneA } = await twoPhones();
     phoneA.journal.logWorry(aPrediction());

@@ -74,8 +74,7 @@ export function createExchange(clock: Clock, parts: SyncParts): Exchange {
     // A key that was claimed while this request was on its way is newer than the answer.
     if (currentKey.id() === keyIdWhenSent) await currentKey.follow(response.keyId);
 
-    const sent = changes.map((change) => change.entry);
-    await receive(parts, sent, response);
+    await receive(parts, changes, response);
     preferences.settle(body.preferences, response.preferences);
     // Last, so that a kill before this line only repeats the page.
     savePosition({ cursor: response.cursor, remaining, unreadable: entries.unreadable.size });
