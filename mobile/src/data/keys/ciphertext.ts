@@ -1,5 +1,5 @@
 import type { RecordKind } from '@predictions/core';
-import { base64 } from '@scure/base';
+import base64 from 'base64-js';
 
 import type { Cipher } from '../../device/cryptography';
 import { parseJson } from '../parse-json';
@@ -28,12 +28,14 @@ export async function seal(key: SealingKey, place: Place, value: unknown): Promi
   const padded = new Uint8Array(Math.ceil(json.length / PADDING_BLOCK_BYTES) * PADDING_BLOCK_BYTES);
   padded.fill(SPACE).set(json);
 
-  return headerOf(key) + base64.encode(await key.cipher.encrypt(padded, contextOf(key, place)));
+  return (
+    headerOf(key) + base64.fromByteArray(await key.cipher.encrypt(padded, contextOf(key, place)))
+  );
 }
 
 /** Rejects when the ciphertext was altered, moved or sealed with another key. */
 export async function unseal(key: SealingKey, place: Place, ciphertext: string): Promise<unknown> {
-  const sealed = base64.decode(ciphertext.slice(headerOf(key).length));
+  const sealed = base64.toByteArray(ciphertext.slice(headerOf(key).length));
   const padded = await key.cipher.decrypt(sealed, contextOf(key, place));
 
   return parseJson(new TextDecoder().decode(padded));

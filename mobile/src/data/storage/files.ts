@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import base64 from 'base64-js';
 
 import { fingerprintOf } from '../fingerprint';
 import type { DataServices } from '../services';
@@ -31,7 +31,7 @@ export async function unlockFiles(services: DataServices): Promise<Files> {
 }
 
 async function makeDeviceKey({ cryptography, secureStore }: DataServices): Promise<string> {
-  const key = base64.encode(cryptography.randomBytes(DEVICE_KEY_BYTES));
+  const key = base64.fromByteArray(cryptography.randomBytes(DEVICE_KEY_BYTES));
   await secureStore.set(DEVICE_KEY, key);
 
   return key;
