@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import type { Preferences } from '../account/preferences';
-import { scoreWorries } from '../scoring/score';
+import type { Score } from '../scoring/score';
 import { timeSchema } from '../time';
-import { openWorries } from '../worry/lists';
 import { categorySchema, type WorryFacts } from '../worry/worry';
 
 const DEADLINES_SHOWN = 3;
@@ -18,15 +17,13 @@ export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
 
 export const EMPTY_WIDGET_SNAPSHOT: WidgetSnapshot = { score: null, pending: 0, deadlines: [] };
 
+/** Takes the open worries with the soonest deadline first. */
 export function widgetSnapshot(
-  worries: readonly WorryFacts[],
+  { score, open }: { score: Score | null; open: readonly WorryFacts[] },
   { blurEnabled, scoresHidden }: Preferences,
 ): WidgetSnapshot {
-  const score = scoresHidden ? null : scoreWorries(worries);
-  const open = openWorries(worries);
-
   return {
-    score: score && { gap: score.gap, resolved: score.resolved },
+    score: score && !scoresHidden ? { gap: score.gap, resolved: score.resolved } : null,
     pending: open.length,
     deadlines: open.slice(0, DEADLINES_SHOWN).map(({ deadline, category }) => ({
       at: deadline,

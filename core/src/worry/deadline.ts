@@ -1,7 +1,7 @@
 import { DateTime, type DurationLike } from 'luxon';
 import { z } from 'zod';
 
-import { HOUR, timeSchema } from '../time';
+import { DAY, HOUR, timeSchema } from '../time';
 
 const DEADLINE_PRESETS = ['hour', 'tonight', 'tomorrow', 'week', 'month'] as const;
 export type DeadlinePreset = (typeof DEADLINE_PRESETS)[number];
@@ -37,22 +37,19 @@ export function deadlineFor(choice: DeadlineChoice, now: number, zone: string): 
   }
 }
 
-export function deadlineRange(now: number, zone: string): { earliest: number; latest: number } {
-  return {
-    earliest: now + HOUR,
-    latest: DateTime.fromMillis(now, { zone }).plus({ days: MAX_DAYS_AHEAD }).toMillis(),
-  };
+export function deadlineRange(now: number): { earliest: number; latest: number } {
+  return { earliest: now + HOUR, latest: now + MAX_DAYS_AHEAD * DAY };
 }
 
 /** The presets that can be chosen now. "Tonight" drops out once it is under an hour away. */
 export function availablePresets(now: number, zone: string): DeadlinePreset[] {
-  const { earliest } = deadlineRange(now, zone);
+  const { earliest } = deadlineRange(now);
 
   return DEADLINE_PRESETS.filter((preset) => deadlineFor(preset, now, zone) >= earliest);
 }
 
-export function deadlineProblem(deadline: number, now: number, zone: string): string | undefined {
-  const { earliest, latest } = deadlineRange(now, zone);
+export function deadlineProblem(deadline: number, now: number): string | undefined {
+  const { earliest, latest } = deadlineRange(now);
 
   if (deadline < earliest) return 'Choose a time at least an hour from now.';
   if (deadline > latest) return `Choose a time within ${MAX_DAYS_AHEAD} days.`;

@@ -48,7 +48,7 @@ export function lockDraft(draft: WorryDraft, { id, now, zone }: Saving): LockRes
   );
 
   const deadline = deadlineFor(draft.deadline, now, zone);
-  const outOfRange = deadlineProblem(deadline, now, zone);
+  const outOfRange = deadlineProblem(deadline, now);
   if (outOfRange) problems.deadline = outOfRange;
 
   if (!result.success || outOfRange) return { ok: false, problems };

@@ -12,7 +12,9 @@ import {
 export function openWorries<T extends WorryFacts>(worries: readonly T[]): T[] {
   return worries
     .filter((worry) => worry.outcome === null)
-    .sort((first, second) => first.deadline - second.deadline);
+    .sort(
+      (first, second) => first.deadline - second.deadline || first.createdAt - second.createdAt,
+    );
 }
 
 /** The worries that have an outcome, the most recently resolved first. */

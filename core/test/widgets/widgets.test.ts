@@ -4,6 +4,8 @@ import {
   DAY,
   DEFAULT_PREFERENCES,
   HOUR,
+  openWorries,
+  scoreWorries,
   widgetFace,
   widgetSnapshot,
   widgetTimeline,
@@ -19,7 +21,9 @@ import {
 } from '../support/worries';
 
 function snapshotOf(worries, preferences = {}) {
-  return widgetSnapshot(worries, { ...DEFAULT_PREFERENCES, ...preferences });
+  const journal = { score: scoreWorries(worries), open: openWorries(worries) };
+
+  return widgetSnapshot(journal, { ...DEFAULT_PREFERENCES, ...preferences });
 }
 
 function faceOf(worries, preferences = {}) {

@@ -19,6 +19,12 @@ test('open worries come soonest deadline first', () => {
   expect(openWorries([later, aResolvedWorry(), sooner])).toEqual([sooner, later]);
 });
 
+test('open worries with one deadline come in the order they were logged', () => {
+  const [first, second] = [aWorry({ createdAt: NOW - 1 }), aWorry({ createdAt: NOW })];
+
+  expect(openWorries([second, first])).toEqual([first, second]);
+});
+
 test('resolved worries come most recent first', () => {
   const [older, newer] = [aResolvedWorry(), aResolvedWorry({ resolvedAt: NOW })];
 

@@ -1,4 +1,4 @@
-import type { Preferences, SealedKind, SealedRecords, Worry } from '@predictions/core';
+import type { Preferences, Score, SealedKind, SealedRecords, Worry } from '@predictions/core';
 import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -14,6 +14,14 @@ export function useAccount(): Account {
 
 export function useWorries(): Worry[] {
   return useStore(useAccount().journal.state, (state) => state.worries);
+}
+
+export function useOpenWorries(): Worry[] {
+  return useStore(useAccount().journal.state, (state) => state.open);
+}
+
+export function useScore(): Score | null {
+  return useStore(useAccount().journal.state, (state) => state.score);
 }
 
 export function useWorry(id: string | undefined): Worry | undefined {

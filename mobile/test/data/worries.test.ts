@@ -112,3 +112,28 @@ test('logging a deleted worry again does not bring it back', async () => {
 
   expect(journal.worries()).toEqual([]);
 });
+
+test('a resolved worry leaves the open list', async () => {
+  const { journal, id } = await aJournalWith();
+
+  journal.resolveWorry(id, 'not');
+
+  expect(journal.state.getState().open).toEqual([]);
+});
+
+test('a deleted worry leaves the open list', async () => {
+  const { journal, id } = await aJournalWith();
+
+  journal.deleteWorry(id);
+
+  expect(journal.state.getState().open).toEqual([]);
+});
+
+test('an undo puts the worry back on the open list', async () => {
+  const { journal, id } = await aJournalWith();
+  journal.resolveWorry(id, 'not');
+
+  journal.undoResolve(id);
+
+  expect(journal.state.getState().open).toMatchObject([{ id }]);
+});

@@ -2,7 +2,7 @@ import type { RecordKind, SealedRecords, Worry } from '@predictions/core';
 
 import type { StorageFile } from '../../device/storage';
 import type { ErrorReporter } from '../services';
-import { type Entry, hasCiphertext } from './entry';
+import { type Entry, hasCiphertext, isLiveWorry, type WorryEntry } from './entry';
 import { entryKey, formatEntry } from './entry-format';
 import { readEntries } from './read-entries';
 import { createShelf, type Shelf } from './shelf';
@@ -20,6 +20,7 @@ export interface EntryStore {
   pending: ReadonlySet<Entry>;
   refused: ReadonlySet<Entry>;
   withCiphertext: ReadonlySet<Entry>;
+  unresolved: ReadonlySet<WorryEntry>;
   /** The storage keys whose text could not be parsed. */
   unreadable: ReadonlySet<string>;
   /** Storage first, then memory. When storage fails it throws, keeping the entries before. */
@@ -31,6 +32,8 @@ export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): En
   const pending = new Set<Entry>();
   const refused = new Set<Entry>();
   const withCiphertext = new Set<Entry>();
+  const unresolved = new Set<WorryEntry>();
+  const groups: Set<Entry>[] = [pending, refused, withCiphertext, unresolved];
   const listeners: ((written: Entry[]) => void)[] = [];
 
   const { byKind, unreadable } = readEntries(file, addToGroups);
@@ -50,6 +53,7 @@ export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): En
     if (entry.sync === 'pending') pending.add(entry);
     if (entry.sync === 'refused') refused.add(entry);
     if (hasCiphertext(entry)) withCiphertext.add(entry);
+    if (isLiveWorry(entry) && entry.record.outcome === null) unresolved.add(entry);
   }
 
   function replace(entry: Entry): void {
@@ -60,7 +64,7 @@ export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): En
     unreadable.delete(key);
 
     const previous = shelves[entry.kind].get(entry.id);
-    if (previous) [pending, refused, withCiphertext].forEach((group) => group.delete(previous));
+    if (previous) groups.forEach((group) => group.delete(previous));
     shelves[entry.kind].put(entry);
     addToGroups(entry);
   }
@@ -73,6 +77,7 @@ export function openEntryStore(file: StorageFile, monitoring: ErrorReporter): En
     pending,
     refused,
     withCiphertext,
+    unresolved,
     unreadable,
     write(entries) {
       const written: Entry[] = [];

@@ -1,13 +1,27 @@
-import type { SealedKind, SealedRecords, Worry } from '@predictions/core';
+import {
+  openWorries,
+  type Score,
+  scoreWorries,
+  type SealedKind,
+  type SealedRecords,
+  type Worry,
+} from '@predictions/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { isUnopened } from './entry';
 import type { EntryStore } from './entry-store';
 
-/** The lists are in no particular order. Each keeps its identity until one of its records changes. */
-export interface JournalState {
+/** The worries, with what Home, the reminders and the widgets all need after each change. */
+interface WorryOverview {
   worries: Worry[];
+  /** Those without an outcome, the soonest deadline first. */
+  open: Worry[];
+  score: Score | null;
+}
+
+/** A list is in no order unless it says so, and keeps its identity until a record changes. */
+export interface JournalState extends WorryOverview {
   records: { [Kind in SealedKind]: SealedRecords[Kind][] };
   /** How many records have words that this phone has no key for. */
   unopened: number;
@@ -30,6 +44,9 @@ export function createJournalState(entries: EntryStore): StoreApi<JournalState> 
 }
 
 function snapshotOf(entries: EntryStore, previous?: JournalState): JournalState {
+  const { worries, open, score } =
+    previous?.worries === entries.records('worry') ? previous : overviewOf(entries);
+
   const records = {
     exerciseSession: entries.records('exerciseSession'),
     programDay: entries.records('programDay'),
@@ -40,10 +57,22 @@ function snapshotOf(entries: EntryStore, previous?: JournalState): JournalState 
   const unopened = Array.from(entries.withCiphertext).filter(isUnopened).length;
 
   return {
-    worries: entries.records('worry'),
+    worries,
+    open,
+    score,
     records: previous && shallow(previous.records, records) ? previous.records : records,
     unopened,
     filledIn: entries.withCiphertext.size - unopened,
     unreadable: entries.unreadable.size,
+  };
+}
+
+function overviewOf(entries: EntryStore): WorryOverview {
+  const worries = entries.records('worry');
+
+  return {
+    worries,
+    open: openWorries(Array.from(entries.unresolved, (entry) => entry.record)),
+    score: scoreWorries(worries),
   };
 }

@@ -1,8 +1,8 @@
-import { countResolved, openWorries, scoreWorries, statusOf, type Worry } from '@predictions/core';
+import { countResolved, statusOf, type Worry } from '@predictions/core';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { usePreferences, useWorries } from '../../shell/account';
+import { useOpenWorries, usePreferences, useScore } from '../../shell/account';
 import { useDateFormat } from '../../shell/use-date-format';
 import { useNow } from '../../shell/use-time';
 import { Card } from '../../ui/card';
@@ -21,12 +21,11 @@ import { HomeActions } from './home-actions';
 import { NothingPending } from './nothing-pending';
 
 export function HomeScreen(): ReactNode {
-  const worries = useWorries();
+  const score = useScore();
+  const open = useOpenWorries();
   const { scoresHidden } = usePreferences();
   const now = useNow();
   const formatTime = useDateFormat('dayAndTime');
-  const score = useMemo(() => scoreWorries(worries), [worries]);
-  const open = useMemo(() => openWorries(worries), [worries]);
 
   // One due worry goes above the scores, which can fill a small phone's screen by themselves.
   const [first] = open;
@@ -83,7 +82,7 @@ export function HomeScreen(): ReactNode {
         header={header}
         items={listed}
         renderItem={renderWorry}
-        empty={onTop ? <></> : <NothingPending hasLoggedBefore={worries.length > 0} />}
+        empty={onTop ? <></> : <NothingPending hasLoggedBefore={score !== null} />}
         after={after}
         footer={<HomeActions />}
       />

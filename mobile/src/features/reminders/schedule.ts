@@ -47,7 +47,7 @@ function worriesToRemindOf({ state, local }: Phone): WorryFacts[] | null {
   }
 
   const { remindersEnabled } = account.preferences.state.getState();
-  return remindersEnabled ? account.journal.state.getState().worries : null;
+  return remindersEnabled ? account.journal.state.getState().open : null;
 }
 
 async function dismissDealtWith(

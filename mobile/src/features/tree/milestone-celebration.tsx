@@ -1,9 +1,9 @@
-import { milestoneId, milestoneToCelebrate, newlyReached, scoreWorries } from '@predictions/core';
+import { milestoneId, milestoneToCelebrate, newlyReached } from '@predictions/core';
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { type ReactNode, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount, usePreferences, useWorries } from '../../shell/account';
+import { useAccount, usePreferences, useScore } from '../../shell/account';
 import { useServices } from '../../shell/services';
 import { useSave } from '../../shell/use-save';
 import { useIsLocked } from '../privacy/use-is-locked';
@@ -18,9 +18,8 @@ export function MilestoneCelebration(): ReactNode {
   const { clock } = useServices();
   const { scoresHidden } = usePreferences();
   const save = useSave();
-  const worries = useWorries();
   const recorded = useRecordedMilestones();
-  const falseAlarms = useMemo(() => scoreWorries(worries)?.falseAlarms ?? 0, [worries]);
+  const falseAlarms = useScore()?.falseAlarms ?? 0;
 
   const isInView = useIsInView();
   // A milestone's record can arrive on a later page than the worries that reached it.

@@ -14,7 +14,7 @@ function createWidgetStep({ widgets }: Services, phone: Phone): () => Promise<vo
     const { account } = phone.state.getState();
     if (account === null) return widgets.show(EMPTY_WIDGET_SNAPSHOT);
 
-    const { worries } = account.journal.state.getState();
-    return widgets.show(widgetSnapshot(worries, account.preferences.state.getState()));
+    const { journal, preferences } = account;
+    return widgets.show(widgetSnapshot(journal.state.getState(), preferences.state.getState()));
   };
 }

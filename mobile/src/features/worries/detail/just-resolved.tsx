@@ -1,7 +1,7 @@
-import { type Outcome, type Resolved, scoreWorries, type Worry } from '@predictions/core';
+import { type Outcome, type Resolved, type Worry } from '@predictions/core';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { useAccount, usePreferences, useWorries } from '../../../shell/account';
+import { useAccount, usePreferences, useScore } from '../../../shell/account';
 import { goBack } from '../../../shell/go-back';
 import { useSave } from '../../../shell/use-save';
 import { Button } from '../../../ui/button';
@@ -64,13 +64,13 @@ export function JustResolved({ worry }: { worry: Resolved<Worry> }): ReactNode {
 }
 
 function ScoreSoFar(): ReactNode {
-  const worries = useWorries();
+  const score = useScore();
   const { scoresHidden } = usePreferences();
   if (scoresHidden) return null;
 
   return (
     <Card>
-      <ScoreSummary score={scoreWorries(worries)} />
+      <ScoreSummary score={score} />
     </Card>
   );
 }

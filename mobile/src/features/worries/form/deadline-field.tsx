@@ -38,10 +38,9 @@ export function DeadlineField({ value, error, onChange }: Props): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
 
   // Calendar arithmetic is slow on Hermes, and the form draws again at every keystroke.
-  const { presets, range, deadline } = useMemo(
+  const { presets, deadline } = useMemo(
     () => ({
       presets: availablePresets(now, zone),
-      range: deadlineRange(now, zone),
       deadline: deadlineFor(value, now, zone),
     }),
     [value, now, zone],
@@ -65,7 +64,7 @@ export function DeadlineField({ value, error, onChange }: Props): ReactNode {
       {isPicking && (
         <DeadlinePicker
           value={deadline}
-          range={range}
+          range={deadlineRange(now)}
           zone={zone}
           onChange={onChange}
           onClose={() => setIsPicking(false)}
