@@ -1,4 +1,4 @@
-import { DateTime, Info } from 'luxon';
+import { DateTime, FixedOffsetZone, Info } from 'luxon';
 
 import { MINUTE } from '../time';
 
@@ -30,7 +30,8 @@ export function startOfPeriod(time: number, unit: Unit, zone: string): number {
   // Asking a zone for its offset is slow. Unless the clocks have changed since, twice is enough.
   const rules = Info.normalizeZone(zone);
   const offset = rules.offset(time);
-  const start = DateTime.fromMillis(time, { zone: 'utc' }).toUTC(offset).startOf(unit).toMillis();
+  const local = DateTime.fromMillis(time, { zone: FixedOffsetZone.instance(offset) });
+  const start = local.startOf(unit).toMillis();
 
   return rules.offset(start - 1) === offset ? start : startBeforeClockChange(time, unit, zone);
 }

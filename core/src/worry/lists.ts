@@ -35,26 +35,21 @@ export const NO_FILTER: WorryFilter = { query: '', category: null, outcome: null
 export function createWorrySearch<T extends Worry>(
   worries: readonly T[],
 ): (filter: WorryFilter) => T[] {
-  const foldedWords = new Map<T, string>();
+  let foldedWords: string[] | undefined;
 
-  function mentions(worry: T, terms: string[]): boolean {
-    let words = foldedWords.get(worry);
-    if (words === undefined) {
-      words = foldText(everythingWritten(worry));
-      foldedWords.set(worry, words);
-    }
+  function mentioning(terms: string[]): T[] {
+    const words = (foldedWords ??= worries.map((worry) => foldText(everythingWritten(worry))));
 
-    return terms.every((term) => words.includes(term));
+    return worries.filter((_, index) => terms.every((term) => words[index]?.includes(term)));
   }
 
   return ({ query, category, outcome }) => {
     const terms = foldText(query).match(/\S+/g);
 
-    return worries.filter(
+    return (terms ? mentioning(terms) : worries).filter(
       (worry) =>
         (category === null || worry.category === category) &&
-        (outcome === null || worry.outcome === outcome) &&
-        (terms === null || mentions(worry, terms)),
+        (outcome === null || worry.outcome === outcome),
     );
   };
 }
