@@ -73,7 +73,7 @@ export function TherapistReportScreen(): ReactNode {
           detail={
             includesWords
               ? 'Anyone with the file can read your worries, scenarios and notes.'
-              : 'The report has only dates, categories, percentages, outcomes and how each compared with your fear.'
+              : 'Without them, the report has only dates, categories, percentages, outcomes and how each compared with your fear.'
           }
           value={includesWords}
           onChange={setIncludesWords}
