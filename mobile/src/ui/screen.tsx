@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -19,10 +19,12 @@ interface FrameProps {
 /** A bare screen, for one that does its own scrolling. */
 export function ScreenFrame({ title, children }: FrameProps): ReactNode {
   const styles = useStyles();
+  // New options redraw the whole stack, which a form would otherwise cause at every keystroke.
+  const options = useMemo(() => ({ title }), [title]);
 
   return (
     <View style={styles.frame}>
-      {title !== undefined && <Stack.Screen options={{ title }} />}
+      {title !== undefined && <Stack.Screen options={options} />}
       {children}
     </View>
   );

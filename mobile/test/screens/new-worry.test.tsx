@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@predictions/core';
 import { NOW } from '@predictions/core/test/support/worries';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScreenStackHeaderConfig } from 'react-native-screens';
 
 import { choose, goBack, happen, slide, tap, type } from '../../../test/support/app/gestures';
 import { logWorry, writeWorry } from '../../../test/support/app/journeys';
@@ -130,4 +131,16 @@ test('a save that fails on a full disk keeps the text in the form', async () => 
 
   expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('Typed with no room left');
+});
+
+test('typing does not redraw the header', async () => {
+  await startAWorry();
+  const header = screen
+    .UNSAFE_getAllByType(ScreenStackHeaderConfig)
+    .find(({ props }) => props.title === 'New worry');
+  const before = header.props;
+
+  await type(TEXT_FIELD, 'I will be late');
+
+  expect(header.props === before).toBe(true);
 });
