@@ -27,7 +27,8 @@ export function periodAround(time: number, unit: Unit, zone: string): Period {
 }
 
 export function startOfPeriod(time: number, unit: Unit, zone: string): number {
-  // Asking a zone for its offset is slow. Unless the clocks have changed since, twice is enough.
+  // Luxon asks a named zone for its offset many times, which is slow. A fixed offset gives the same
+  // answer, unless the clocks have changed since the period began.
   const rules = Info.normalizeZone(zone);
   const offset = rules.offset(time);
   const local = DateTime.fromMillis(time, { zone: FixedOffsetZone.instance(offset) });

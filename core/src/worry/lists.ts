@@ -35,12 +35,12 @@ export const NO_FILTER: WorryFilter = { query: '', category: null, outcome: null
 export function createWorrySearch<T extends Worry>(
   worries: readonly T[],
 ): (filter: WorryFilter) => T[] {
-  let foldedWords: string[] | undefined;
+  let foldedWords: string[] = [];
 
   function mentioning(terms: string[]): T[] {
-    const words = (foldedWords ??= worries.map((worry) => foldText(everythingWritten(worry))));
+    if (foldedWords.length === 0) foldedWords = worries.map(everythingWritten).map(foldText);
 
-    return worries.filter((_, index) => terms.every((term) => words[index]?.includes(term)));
+    return worries.filter((_, index) => terms.every((term) => foldedWords[index]?.includes(term)));
   }
 
   return ({ query, category, outcome }) => {

@@ -28,9 +28,8 @@ export async function seal(key: SealingKey, place: Place, value: unknown): Promi
   const padded = new Uint8Array(Math.ceil(json.length / PADDING_BLOCK_BYTES) * PADDING_BLOCK_BYTES);
   padded.fill(SPACE).set(json);
 
-  return (
-    headerOf(key) + base64.fromByteArray(await key.cipher.encrypt(padded, contextOf(key, place)))
-  );
+  const sealed = await key.cipher.encrypt(padded, contextOf(key, place));
+  return headerOf(key) + base64.fromByteArray(sealed);
 }
 
 /** Rejects when the ciphertext was altered, moved or sealed with another key. */
